@@ -3,7 +3,8 @@ import { setTimeout } from 'node:timers/promises';
 import { getGrpcStatus } from './errors';
 
 export const MAX_ATTEMPT_COUNT = 100;
-const MAX_RETRY_DELAY_MS = 20;
+/** Several commits long. With a shorter delay, instances spend their time on attempts that conflict again. */
+const MAX_RETRY_DELAY_MS = 250;
 
 /** The statuses of a write whose document was changed, created or deleted after it was read. */
 const CONFLICT_STATUSES = new Set<number | undefined>([

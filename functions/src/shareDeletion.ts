@@ -1,9 +1,18 @@
 import type { DeleteAllRequest, OwnerRequest } from '@rankshape/core';
 import { getFirestore } from 'firebase-admin/firestore';
-import { getVotesCollection } from './documents';
+import { getVotesCollection, MAX_VOTES_PER_COMMIT } from './documents';
 import { deriveShareId } from './identifiers';
 import { retryOnConflict } from './retryOnConflict';
 import { findOwnedShare } from './shares';
+
+async function deleteVotes(shareId: string): Promise<void> {
+  const { docs } = await getVotesCollection(shareId).select().get();
+  for (let startIndex = 0; startIndex < docs.length; startIndex += MAX_VOTES_PER_COMMIT) {
+    const batch = getFirestore().batch();
+    for (const vote of docs.slice(startIndex, startIndex + MAX_VOTES_PER_COMMIT)) batch.delete(vote.ref);
+    await batch.commit();
+  }
+}
 
 /** Deletes a share and its votes. Idempotent: succeeds when the share does not exist. */
 export function deleteOwnedShare(request: OwnerRequest): Promise<void> {
@@ -11,15 +20,12 @@ export function deleteOwnedShare(request: OwnerRequest): Promise<void> {
     const shareReference = await findOwnedShare(request);
     if (!shareReference) return;
 
-    // Closing first fails the precondition of every vote commit in flight, so the query sees every vote.
+    // Closing first fails the precondition of every vote commit in flight, so no vote is orphaned.
     const { writeTime } = await shareReference.update({ open: false });
-    const votes = await getVotesCollection(request.shareId).select().get();
-
-    const batch = getFirestore().batch();
-    votes.forEach((vote) => batch.delete(vote.ref));
-    // The precondition fails if reopenShare ran after the close, which could admit another vote.
-    batch.delete(shareReference, { lastUpdateTime: writeTime });
-    await batch.commit();
+    await deleteVotes(request.shareId);
+    // The share goes last, so an interrupted deletion can be repeated. The precondition fails if
+    // reopenShare ran after the close, which could admit another vote.
+    await shareReference.delete({ lastUpdateTime: writeTime });
   });
 }
 

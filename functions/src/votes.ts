@@ -1,13 +1,16 @@
 import { MAX_VOTE_COUNT, type SharedPayload, type SubmitVoteRequest, type VoteValues } from '@rankshape/core';
 import { getFirestore } from 'firebase-admin/firestore';
 import { createBatchQueue } from './batchQueue';
-import { findShareByLinkId, getVotesCollection } from './documents';
+import {
+  findShareByLinkId,
+  getSharesCollection,
+  getVotesCollection,
+  MAX_VOTES_PER_COMMIT,
+  readVotingState,
+} from './documents';
 import { createServiceError } from './errors';
 import { deriveVoteId } from './identifiers';
 import { retryOnConflict } from './retryOnConflict';
-
-/** 50 votes of 100 × 12 ratings are about 3 MB. Firestore accepts 10 MiB per request. */
-const MAX_VOTES_PER_COMMIT = 50;
 
 const REJECTION_MESSAGES = {
   'voting-closed': 'linkId matches no open share',
@@ -16,12 +19,18 @@ const REJECTION_MESSAGES = {
 
 type VoteOutcome = 'stored' | keyof typeof REJECTION_MESSAGES;
 
+/** Never stale, because `linkId` is derived from `shareId`. */
+const shareIdsByLinkId = new Map<string, string>();
+
 function filterEntriesById<Value>(record: Record<string, Value>, items: { id: string }[]): [string, Value][] {
   return Object.entries(record).filter(([id]) => items.some((item) => item.id === id));
 }
 
 /** A ballot that was opened before `updateShare` may rate removed participants or categories. */
-function dropUnknownIds(values: VoteValues, { participants, categories }: SharedPayload): VoteValues {
+function dropUnknownIds(
+  values: VoteValues,
+  { participants, categories }: Omit<SharedPayload, 'title'>,
+): VoteValues {
   return Object.fromEntries(
     filterEntriesById(values, participants).map(([participantId, ratings]) => [
       participantId,
@@ -30,24 +39,14 @@ function dropUnknownIds(values: VoteValues, { participants, categories }: Shared
   );
 }
 
-async function findStoredVoteIds(shareId: string, voteIds: string[]): Promise<Set<string>> {
-  const references = voteIds.map((voteId) => getVotesCollection(shareId).doc(voteId));
-  const snapshots = await getFirestore().getAll(...references, { fieldMask: [] });
-  return new Set(snapshots.filter((snapshot) => snapshot.exists).map((snapshot) => snapshot.id));
-}
-
 /** Writes the accepted votes and `voteCount` atomically. Throws if the share changed after it was read. */
-async function commitVotes(linkId: string, requests: SubmitVoteRequest[]): Promise<VoteOutcome[]> {
-  const shareSnapshot = await findShareByLinkId(linkId);
-  const share = shareSnapshot?.data();
-  if (!shareSnapshot || !share?.open) return requests.map(() => 'voting-closed');
-
-  const shareId = shareSnapshot.id;
+async function commitVotes(shareId: string, requests: SubmitVoteRequest[]): Promise<VoteOutcome[]> {
   const votes = requests.map((request) => ({ ...request, id: deriveVoteId(shareId, request.voterToken) }));
-  const countedVoteIds = await findStoredVoteIds(
-    shareId,
-    votes.map((vote) => vote.id),
-  );
+  const voteIds = votes.map((vote) => vote.id);
+  const share = await readVotingState(shareId, voteIds);
+  if (!share?.open) return requests.map(() => 'voting-closed');
+
+  const countedVoteIds = new Set(share.storedVoteIds);
   const revision = share.voteRevision + 1;
   const submittedAt = new Date().toISOString();
   const batch = getFirestore().batch();
@@ -69,15 +68,21 @@ async function commitVotes(linkId: string, requests: SubmitVoteRequest[]): Promi
   }
 
   if (outcomes.includes('stored')) {
-    const precondition = { lastUpdateTime: shareSnapshot.updateTime };
-    await batch.update(shareSnapshot.ref, { voteCount, voteRevision: revision }, precondition).commit();
+    const counters = { voteCount, voteRevision: revision };
+    batch.update(getSharesCollection().doc(shareId), counters, { lastUpdateTime: share.updateTime });
+    await batch.commit();
   }
   return outcomes;
 }
 
-const enqueueRequest = createBatchQueue(MAX_VOTES_PER_COMMIT, (linkId, requests: SubmitVoteRequest[]) =>
-  retryOnConflict(() => commitVotes(linkId, requests)),
-);
+async function processVotes(linkId: string, requests: SubmitVoteRequest[]): Promise<VoteOutcome[]> {
+  const shareId = shareIdsByLinkId.get(linkId) ?? (await findShareByLinkId(linkId))?.id;
+  if (!shareId) return requests.map(() => 'voting-closed');
+  shareIdsByLinkId.set(linkId, shareId);
+  return retryOnConflict(() => commitVotes(shareId, requests));
+}
+
+const enqueueRequest = createBatchQueue(MAX_VOTES_PER_COMMIT, processVotes);
 
 /** Resolves after the vote is committed. */
 export async function enqueueVote(request: SubmitVoteRequest): Promise<void> {
