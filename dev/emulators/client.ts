@@ -4,6 +4,7 @@ import {
   type ServiceErrorReason,
   type SharedPayload,
   type SubmitVoteRequest,
+  type VoterPageData,
 } from '@rankshape/core';
 import { randomBytes } from 'node:crypto';
 import type { ShareDocument, VoteDocument } from '../../functions/src/documents';
@@ -55,6 +56,13 @@ export function getVoterUrl(linkId: string): string {
   return `${VOTER_ORIGIN}/v/${linkId}`;
 }
 
+/** Parses the data that `renderVoterPage` inlined in `html`. */
+export function extractPageData(html: string): VoterPageData {
+  const json = /<script type="application\/json" id="page-data">([^<]*)<\/script>/.exec(html)?.[1];
+  if (!json) throw new Error('html has no element with the id "page-data"');
+  return JSON.parse(json) as VoterPageData;
+}
+
 /** Creates a share with a random secret. The result is also a valid request for the owner's functions. */
 export async function createShare(sharedPayload: SharedPayload = buildSharedPayload()): Promise<TestShare> {
   const shareSecret = generateToken();
@@ -72,6 +80,23 @@ export async function submitVote(linkId: string, overrides: Partial<SubmitVoteRe
     values: {},
     ...overrides,
   });
+}
+
+/** Submits `voteCount` votes concurrently, each with a new `voterToken`. */
+export async function submitVotes(
+  linkId: string,
+  voteCount: number,
+  overrides: Partial<SubmitVoteRequest> = {},
+): Promise<void> {
+  await Promise.all(Array.from({ length: voteCount }, () => submitVote(linkId, overrides)));
+}
+
+/** Resolves with "ok", the `reason` of a service error, or the message of any other error. */
+export function getOutcome(call: Promise<unknown>): Promise<string> {
+  return call.then(
+    () => 'ok',
+    (error: CallableError) => error.reason ?? error.message,
+  );
 }
 
 /** Reads a share as an administrator. Returns undefined when it does not exist. */

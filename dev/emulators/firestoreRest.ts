@@ -63,3 +63,12 @@ export async function listDocuments<Document>(
       ...decodeFields<Document>(fields),
     }));
 }
+
+export async function setIntegerField(documentPath: string, fieldName: string, value: number): Promise<void> {
+  const response = await fetch(`${DOCUMENTS_URL}/${documentPath}?updateMask.fieldPaths=${fieldName}`, {
+    method: 'PATCH',
+    headers: ADMIN_HEADERS,
+    body: JSON.stringify({ fields: { [fieldName]: { integerValue: value } } }),
+  });
+  await parseResponse(response);
+}
