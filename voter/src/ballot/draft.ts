@@ -3,6 +3,7 @@ import {
   normalizeText,
   type Category,
   type NamedParticipant,
+  type RatedParticipant,
   type Ratings,
   type SharedPayload,
   type VoteValues,
@@ -102,6 +103,10 @@ export function buildVote({ categories, participants }: SharedPayload, draft: Dr
       participants.map(({ id }) => [id, getEffectiveRatings(categories, getAnswers(draft, id))]),
     ),
   };
+}
+
+export function attachRatings(participants: NamedParticipant[], values: VoteValues): RatedParticipant[] {
+  return participants.map((participant) => ({ ...participant, ratings: values[participant.id] ?? {} }));
 }
 
 /** Returns whether submitting `draft` would change the nickname or a rating of `submittedVote`. */

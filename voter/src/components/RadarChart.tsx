@@ -3,11 +3,15 @@ import {
   buildMarkersPath,
   buildPolygonPath,
   buildSpokesPath,
+  getRating,
   getRingPoints,
   getValuePoints,
+  type Category,
   type RadarLabel,
+  type Ratings,
 } from '@rankshape/core';
 import type { VNode } from 'preact';
+import { formatMessage, messages } from '../translations/messages';
 import type { SizedRadarLayout } from './useRadarLayout';
 import './RadarChart.css';
 
@@ -65,6 +69,14 @@ function RadarPlot({ values, radius }: { values: RadarValues; radius: number }):
       {unratedAxisPoints.length > 0 && <circle className="radar-unrated" r={UNRATED_MARKER_RADIUS} />}
     </>
   );
+}
+
+/** Returns the text alternative of a chart: each category and its value. */
+export function describeRatings(categories: Category[], ratings: Ratings): string {
+  const details = categories
+    .map(({ id, name }) => `${name}: ${getRating(ratings, id) ?? messages.score.notRated}`)
+    .join(', ');
+  return formatMessage(messages.radar.description, { details });
 }
 
 interface RadarChartProps {

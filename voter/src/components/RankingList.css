@@ -3,7 +3,7 @@
   flex-wrap: wrap;
   align-items: center;
   justify-content: flex-end;
-  gap: 4px clamp(8px, 3vw - 2px, 12px);
+  gap: 4px 12px;
   width: 100%;
   min-height: 64px;
   padding: 8px 12px;
@@ -30,6 +30,26 @@
   font-size: var(--font-secondary);
   font-weight: 600;
   line-height: 1.3;
+}
+
+@media (width < 375px) {
+  .ranking-row {
+    column-gap: 6px;
+    padding-inline: 8px;
+  }
+
+  .ranking-row .radar-mini {
+    width: 36px;
+  }
+
+  .ranking-row .score {
+    gap: 6px;
+    font-size: 1rem;
+  }
+
+  .ranking-row .tier-badge {
+    font-size: var(--font-caption);
+  }
 }
 
 @media (hover: hover) {

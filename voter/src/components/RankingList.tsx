@@ -9,6 +9,7 @@ import {
   type VoteValues,
 } from '@rankshape/core';
 import type { VNode } from 'preact';
+import { attachRatings } from '../ballot/draft';
 import { formatMessage, messages } from '../translations/messages';
 import { MiniRadar } from './RadarChart';
 import { Score } from './Score';
@@ -64,10 +65,7 @@ interface RankingListProps {
 
 export function RankingList({ payload, values, getUnansweredCount, onSelect }: RankingListProps): VNode {
   const { categories, participants } = payload;
-  const entries = rankParticipants(
-    categories,
-    participants.map((participant) => ({ ...participant, ratings: values[participant.id] ?? {} })),
-  );
+  const entries = rankParticipants(categories, attachRatings(participants, values));
   return (
     <ol className="card divided-list" aria-label={messages.ranking.title}>
       {entries.map((entry) => {

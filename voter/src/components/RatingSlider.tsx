@@ -11,6 +11,8 @@ interface Gesture {
   type: GestureType;
   startX: number;
   startY: number;
+  /** The `onRevert` of the render in which the gesture began. */
+  revert?: () => void;
 }
 
 interface RatingSliderProps {
@@ -18,13 +20,15 @@ interface RatingSliderProps {
   valueText: string;
   rating: number | null;
   onChange: (rating: number) => void;
+  /** Restores the answer as of this render. Called when the browser turns a drag into a scroll or a zoom. */
+  onRevert: () => void;
 }
 
 /**
  * A transparent range input serves the keyboard and screen readers. Pointer input bypasses it, because a native
  * range ignores track taps in iOS Safari and reports no tap on its thumb.
  */
-export function RatingSlider({ label, valueText, rating, onChange }: RatingSliderProps): VNode {
+export function RatingSlider({ label, valueText, rating, onChange, onRevert }: RatingSliderProps): VNode {
   const inputRef = useRef<HTMLInputElement>(null);
   const trackRef = useRef<HTMLDivElement>(null);
   const gestureRef = useRef<Gesture>({ type: 'undecided', startX: 0, startY: 0 });
@@ -46,6 +50,7 @@ export function RatingSlider({ label, valueText, rating, onChange }: RatingSlide
       type: isMouse ? 'drag' : 'undecided',
       startX: event.clientX,
       startY: event.clientY,
+      revert: onRevert,
     };
     event.currentTarget.setPointerCapture(event.pointerId);
     if (isMouse) pressTrack(event.clientX);
@@ -62,6 +67,10 @@ export function RatingSlider({ label, valueText, rating, onChange }: RatingSlide
     }
   }
 
+  function handlePointerCancel(): void {
+    if (gestureRef.current.type === 'drag') gestureRef.current.revert?.();
+  }
+
   // A tap is read from `click`, not `pointerup`: browsers fire no click for a touch that starts or stops a scroll.
   function handleClick(event: MouseEvent): void {
     // Only assistive technology can click the input, and its click has no meaningful position.
@@ -75,6 +84,7 @@ export function RatingSlider({ label, valueText, rating, onChange }: RatingSlide
       className={rating === null ? 'slider slider-unrated' : 'slider'}
       onPointerDown={handlePointerDown}
       onPointerMove={handlePointerMove}
+      onPointerCancel={handlePointerCancel}
       onClick={handleClick}
     >
       <input

@@ -11,6 +11,7 @@ interface CategoryRowProps {
   rating: number | null;
   isSkipped: boolean;
   onRate: (rating: number) => void;
+  onRevert: () => void;
   onSkipChange: (isSkipped: boolean) => void;
 }
 
@@ -26,6 +27,7 @@ export function CategoryRow({
   rating,
   isSkipped,
   onRate,
+  onRevert,
   onSkipChange,
 }: CategoryRowProps): VNode {
   const { name, weight } = category;
@@ -57,6 +59,7 @@ export function CategoryRow({
         valueText={describeRating(rating, isSkipped)}
         rating={rating}
         onChange={onRate}
+        onRevert={onRevert}
       />
     </li>
   );

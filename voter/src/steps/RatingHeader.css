@@ -53,6 +53,7 @@
   }
 
   .rating-title .score {
+    flex-wrap: wrap;
     font-size: clamp(1.75rem, 4.5vh, 2.25rem);
   }
 }

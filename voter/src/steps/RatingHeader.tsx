@@ -1,7 +1,7 @@
 import { computeOverallScore, getRatingValues, type Ratings, type SharedPayload } from '@rankshape/core';
 import type { VNode } from 'preact';
 import { PageHeading } from '../components/PageHeading';
-import { RadarChart } from '../components/RadarChart';
+import { describeRatings, RadarChart } from '../components/RadarChart';
 import { Score } from '../components/Score';
 import type { SizedRadarLayout } from '../components/useRadarLayout';
 import { formatMessage, messages } from '../translations/messages';
@@ -22,9 +22,6 @@ interface RatingHeaderProps {
 export function RatingHeader({ payload, name, position, ratings, radarLayout }: RatingHeaderProps): VNode {
   const { categories, participants } = payload;
   const count = participants.length;
-  const details = categories
-    .map((category) => `${category.name}: ${ratings[category.id] ?? messages.score.notRated}`)
-    .join(', ');
   return (
     <>
       <div
@@ -42,7 +39,7 @@ export function RatingHeader({ payload, name, position, ratings, radarLayout }: 
         <RadarChart
           layout={radarLayout}
           values={getRatingValues(categories, ratings)}
-          description={formatMessage(messages.radar.description, { details })}
+          description={describeRatings(categories, ratings)}
         />
       </div>
     </>

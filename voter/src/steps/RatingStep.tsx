@@ -98,6 +98,7 @@ export function RatingStep({
             rating={getRating(ratings, category.id)}
             isSkipped={isSkipped(answers, category)}
             onRate={(rating) => onChange(setRating(answers, category, rating))}
+            onRevert={() => onChange(answers)}
             onSkipChange={(shouldSkip) => onChange(setSkipped(answers, [category], shouldSkip))}
           />
         ))}

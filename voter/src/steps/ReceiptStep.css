@@ -2,6 +2,7 @@
   align-items: center;
   padding-block: 1.5vh;
   text-align: center;
+  text-wrap: balance;
 }
 
 .step-receipt .icon-tile {

@@ -1,6 +1,7 @@
 import type { VNode } from 'preact';
 import { hasUnsentChanges, type Vote } from '../ballot/draft';
 import { Icon } from '../components/Icon';
+import { LeaderChart } from '../components/LeaderChart';
 import { NamedMessage } from '../components/NamedMessage';
 import { PageHeading } from '../components/PageHeading';
 import { RankingList } from '../components/RankingList';
@@ -37,6 +38,7 @@ export function ReceiptStep({
       <p className="subtitle">
         <NamedMessage template={messages.receipt.thanks} name={vote.nickname} />
       </p>
+      <LeaderChart payload={payload} values={vote.values} />
     </>
   );
 

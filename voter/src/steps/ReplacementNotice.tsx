@@ -5,13 +5,21 @@ import { messages } from '../translations/messages';
 import type { StepProps } from './stepProps';
 
 /** Names the vote from this browser that a submission replaces, if there is one. */
-export function ReplacementNotice({ payload, draft, record }: Omit<StepProps, 'onOpenStep'>): VNode | null {
+export function ReplacementNotice({ payload, draft, record }: Omit<StepProps, 'onOpenStep'>): VNode {
   const { confirmedVote, unconfirmedNickname } = record;
   const { existingVote, unconfirmedVote, unsentChanges } = messages.notices;
-  if (unconfirmedNickname !== null) {
-    return <Notice severity="warning" message={unconfirmedVote} name={unconfirmedNickname} />;
-  }
-  if (confirmedVote === null) return null;
-  const message = hasUnsentChanges(payload, draft, confirmedVote) ? unsentChanges : existingVote;
-  return <Notice severity="info" message={message} name={confirmedVote.nickname} />;
+  return (
+    <>
+      {unconfirmedNickname !== null && (
+        <Notice severity="warning" message={unconfirmedVote} name={unconfirmedNickname} />
+      )}
+      {confirmedVote && confirmedVote.nickname !== unconfirmedNickname && (
+        <Notice
+          severity="info"
+          message={hasUnsentChanges(payload, draft, confirmedVote) ? unsentChanges : existingVote}
+          name={confirmedVote.nickname}
+        />
+      )}
+    </>
+  );
 }

@@ -10,6 +10,7 @@ import {
 } from '../ballot/draft';
 import { getRatingStep } from '../ballot/steps';
 import type { SubmitStatus } from '../ballot/useSubmission';
+import { LeaderChart } from '../components/LeaderChart';
 import { NamedMessage } from '../components/NamedMessage';
 import { Notice } from '../components/Notice';
 import { PageHeading } from '../components/PageHeading';
@@ -64,6 +65,7 @@ export function ReviewStep({
           {messages.review.edit}
         </button>
       </div>
+      <LeaderChart payload={payload} values={values} />
     </>
   );
 

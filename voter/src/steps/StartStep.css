@@ -6,6 +6,17 @@
   margin: 4px auto 2vh;
 }
 
+/* On a short screen the illustration is dropped when it would push the start button out of view. */
+@media (width < 960px) and (height < 40em) {
+  .step-start:has(.notice, .long-heading) .radar {
+    display: none;
+  }
+
+  .step-start:has(.notice, .long-heading) .brand {
+    margin-bottom: 24px;
+  }
+}
+
 .nickname-form label {
   display: block;
   margin-bottom: 8px;
@@ -49,13 +60,11 @@
 
 .category-legend ol {
   margin-top: 8px;
-  columns: 15rem;
 }
 
 .category-legend li {
   margin-left: 1.75em;
   padding-block: 2px;
-  break-inside: avoid;
 }
 
 .category-legend ::marker {
