@@ -1,3 +1,4 @@
+export * from './brandMark';
 export * from './evaluationSchemas';
 export * from './fieldSchemas';
 export * from './groupResults';
@@ -7,6 +8,7 @@ export * from './radarLayout';
 export * from './ranking';
 export * from './rubricSchemas';
 export * from './scoring';
+export * from './search';
 export * from './serviceContract';
 export * from './shareSchemas';
 export * from './starterLookup';

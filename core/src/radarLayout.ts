@@ -22,9 +22,11 @@ export interface RadarLabel extends LabelText {
 
 export interface RadarLayout {
   radius: number;
+  width: number;
   height: number;
   /** The center's distance from the top edge. Horizontally the chart is centered. */
   centerY: number;
+  fontSize: number;
   lineHeight: number;
   labels: RadarLabel[];
   /** Whether the labels are axis numbers, in which case the caller numbers its rows or shows a legend. */
@@ -85,8 +87,18 @@ function buildLayout(names: string[], radius: number, constraints: RadarConstrai
   );
   const top = Math.min(...labels.map((label) => label.top));
   const bottom = Math.max(...labels.map((label) => label.top + label.height));
-  const lineHeight = constraints.fontSize * LINE_HEIGHT_RATIO;
-  return { radius, height: bottom - top, centerY: -top, lineHeight, labels, isNumbered: false };
+  const { width, fontSize } = constraints;
+  const lineHeight = fontSize * LINE_HEIGHT_RATIO;
+  return {
+    radius,
+    width,
+    height: bottom - top,
+    centerY: -top,
+    fontSize,
+    lineHeight,
+    labels,
+    isNumbered: false,
+  };
 }
 
 function isOverlapping(first: RadarLabel, second: RadarLabel): boolean {

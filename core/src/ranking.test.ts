@@ -6,7 +6,7 @@ import {
   buildRatings,
 } from '@rankshape/dev/testing/factories';
 import fc from 'fast-check';
-import { findLeader, findRank, rankParticipants } from './ranking';
+import { findLeader, findRank, rankByCategory, rankParticipants } from './ranking';
 
 const categories = buildCategories([1, 1, 2]);
 
@@ -97,4 +97,15 @@ test('findRank agrees with the full ranking', () => {
     }),
     PROPERTY_OPTIONS,
   );
+});
+
+test('rankByCategory orders by the rating, then overall, with unrated last', () => {
+  const entries = rankParticipants(
+    categories,
+    buildParticipants({ A: [null, 10], B: [5, 1], C: [5, 9], D: [6, 0] }),
+  );
+
+  const names = rankByCategory(entries, 'c1').map(({ overallEntry }) => overallEntry.participant.name);
+
+  expect(names).toEqual(['D', 'C', 'B', 'A']);
 });

@@ -1,7 +1,7 @@
 import type { Participant } from './evaluationSchemas';
 import type { Ratings } from './fieldSchemas';
 import type { Category } from './rubricSchemas';
-import { computeOverallScore, countRatedCategories, getTier, type Tier } from './scoring';
+import { computeOverallScore, countRatedCategories, getRating, getTier, type Tier } from './scoring';
 import { compareNames } from './text';
 
 export interface NamedParticipant {
@@ -107,4 +107,16 @@ export function findRank(
     else highIndex = middleIndex;
   }
   return lowIndex + 1;
+}
+
+/** `score` is the rating in the category, from 0 to 10. */
+export type CategoryRankedEntry = RankFields & { score: number | null; overallEntry: RankedEntry };
+
+/** Re-ranks `overallEntries` by one category. Equal ratings keep their overall order. */
+export function rankByCategory(overallEntries: RankedEntry[], categoryId: string): CategoryRankedEntry[] {
+  const entries = overallEntries.map((overallEntry) => ({
+    overallEntry,
+    score: getRating(overallEntry.participant.ratings, categoryId),
+  }));
+  return assignRanks(entries.sort((first, second) => (second.score ?? -1) - (first.score ?? -1)));
 }

@@ -1,0 +1,56 @@
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { AppText } from '../components/AppText';
+import { useIsLargeText } from '../hooks/layoutHooks';
+import type { ColorName } from '../theme';
+
+interface ListRowProps {
+  leading?: ReactNode;
+  /** A small uppercase label above the title. */
+  overline?: string;
+  title: string;
+  titleColor?: ColorName;
+  subtitle?: string | null;
+  /** Truncates the subtitle. By default it wraps. */
+  subtitleLineCount?: number;
+  trailing?: ReactNode;
+}
+
+/** The layout of a row. It is not interactive, so wrap it in a `Touchable` or use `ActionRow`. */
+export function ListRow({
+  leading,
+  overline,
+  title,
+  titleColor,
+  subtitle,
+  subtitleLineCount,
+  trailing,
+}: ListRowProps): ReactElement {
+  const titleLineCount = useIsLargeText() ? 5 : 3;
+  return (
+    <View style={styles.row}>
+      {leading}
+      <View style={styles.text}>
+        {overline ? (
+          <AppText variant="overline" color="textSecondary">
+            {overline}
+          </AppText>
+        ) : null}
+        <AppText variant="headline" color={titleColor} numberOfLines={titleLineCount}>
+          {title}
+        </AppText>
+        {subtitle ? (
+          <AppText variant="caption" color="textSecondary" numberOfLines={subtitleLineCount}>
+            {subtitle}
+          </AppText>
+        ) : null}
+      </View>
+      {trailing}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', gap: 12, paddingHorizontal: 14, paddingVertical: 12 },
+  text: { flex: 1 },
+});

@@ -1,0 +1,59 @@
+import type { ReactElement, ReactNode } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { AppText } from '../components/AppText';
+import { Button, type ButtonProps } from '../components/Button';
+import type { IconName } from '../components/Icon';
+import { IconTile, type Tone } from '../components/IconTile';
+import { useAnnouncement } from '../hooks/useAnnouncement';
+import { ModalLayer } from './ModalLayer';
+
+export interface DialogProps {
+  icon: IconName;
+  tone?: Tone;
+  title: string;
+  message: string;
+  /** Stacked from top to bottom. */
+  buttons: ButtonProps[];
+  onDismiss: () => void;
+  /** Content between the message and the buttons. */
+  children?: ReactNode;
+}
+
+/** Open while mounted. The content scrolls, and the buttons stay visible. */
+export function Dialog({
+  icon,
+  tone,
+  title,
+  message,
+  buttons,
+  onDismiss,
+  children,
+}: DialogProps): ReactElement {
+  useAnnouncement(title);
+  return (
+    <ModalLayer variant="dialog" onDismiss={onDismiss}>
+      <ScrollView
+        alwaysBounceVertical={false}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={styles.content}
+      >
+        <IconTile name={icon} tone={tone} />
+        <AppText role="heading" variant="title">
+          {title}
+        </AppText>
+        <AppText color="textSecondary">{message}</AppText>
+        {children}
+      </ScrollView>
+      <View style={styles.buttons}>
+        {buttons.map((buttonProps) => (
+          <Button key={buttonProps.label} {...buttonProps} />
+        ))}
+      </View>
+    </ModalLayer>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { padding: 20, paddingBottom: 8, gap: 12 },
+  buttons: { padding: 20, paddingTop: 8, gap: 8 },
+});

@@ -1,0 +1,55 @@
+import type { ReactElement, ReactNode } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { AppText } from '../components/AppText';
+import { IconButton } from '../components/IconButton';
+import { useAnnouncement } from '../hooks/useAnnouncement';
+import { MAX_PINNED_FONT_SCALE, SCREEN_PADDING } from '../theme';
+import { getText } from '../translations/getText';
+import { ModalLayer } from './ModalLayer';
+
+interface SheetProps {
+  title: string;
+  onDismiss: () => void;
+  children: ReactNode;
+}
+
+/** A bottom sheet with scrolling content. Open while mounted. */
+export function Sheet({ title, onDismiss, children }: SheetProps): ReactElement {
+  const insets = useSafeAreaInsets();
+  useAnnouncement(title);
+  return (
+    <ModalLayer variant="sheet" onDismiss={onDismiss}>
+      <View style={styles.titleRow}>
+        <AppText
+          role="heading"
+          variant="title"
+          maxFontSizeMultiplier={MAX_PINNED_FONT_SCALE}
+          style={styles.title}
+        >
+          {title}
+        </AppText>
+        <IconButton variant="muted" icon="close" label={getText('common.close')} onPress={onDismiss} />
+      </View>
+      <ScrollView
+        alwaysBounceVertical={false}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={[styles.content, { paddingBottom: insets.bottom + SCREEN_PADDING }]}
+      >
+        {children}
+      </ScrollView>
+    </ModalLayer>
+  );
+}
+
+const styles = StyleSheet.create({
+  titleRow: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 12,
+    padding: SCREEN_PADDING,
+    paddingBottom: 12,
+  },
+  title: { flex: 1 },
+  content: { paddingHorizontal: SCREEN_PADDING, gap: 12 },
+});
