@@ -1,0 +1,14 @@
+import { setStringAsync } from 'expo-clipboard';
+import { Linking, Share } from 'react-native';
+import type { SystemService } from '../services';
+
+export const deviceSystem: SystemService = {
+  async copyText(text) {
+    await setStringAsync(text);
+  },
+  async shareText(text) {
+    await Share.share({ message: text });
+  },
+  openUrl: (url) => Linking.openURL(url),
+  openSettings: () => Linking.openSettings(),
+};

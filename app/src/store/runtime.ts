@@ -1,0 +1,28 @@
+import { createStore, type StoreApi } from 'zustand/vanilla';
+import type { Services } from '../services/services';
+import { loadRecords, type LoadedRecords } from '../storage/loadRecords';
+import { createWriteQueue, type WriteQueue } from '../storage/writeQueue';
+import { initializeSeenStarters } from './seenStarters';
+
+export interface AppState extends LoadedRecords {
+  hasWriteFailure: boolean;
+}
+
+/** The first argument of every action. */
+export interface Runtime {
+  services: Services;
+  store: StoreApi<AppState>;
+  writeQueue: WriteQueue;
+}
+
+/** Loads the stored data. Rejects when storage cannot be listed. */
+export async function loadRuntime(services: Services): Promise<Runtime> {
+  const records = await loadRecords(services.storage);
+  const store = createStore<AppState>(() => ({ ...records, hasWriteFailure: false }));
+  const writeQueue = createWriteQueue(services.storage, (isStored) =>
+    store.setState({ hasWriteFailure: !isStored }),
+  );
+  const runtime = { services, store, writeQueue };
+  initializeSeenStarters(runtime);
+  return runtime;
+}

@@ -1,0 +1,32 @@
+import type { Evaluation, Rubric } from '@rankshape/core';
+import type { AppState } from './runtime';
+
+export interface EvaluationWithRubric {
+  evaluation: Evaluation;
+  rubric: Rubric;
+}
+
+export function findEvaluationWithRubric(
+  state: AppState,
+  evaluationId: string,
+): EvaluationWithRubric | undefined {
+  const evaluation = state.evaluations[evaluationId];
+  const rubric = evaluation && state.rubrics[evaluation.rubricId];
+  return evaluation && rubric && { evaluation, rubric };
+}
+
+export function getEvaluationWithRubric(state: AppState, evaluationId: string): EvaluationWithRubric {
+  const result = findEvaluationWithRubric(state, evaluationId);
+  if (!result)
+    throw new RangeError(`evaluationId must identify a loaded evaluation, received ${evaluationId}`);
+  return result;
+}
+
+export function getEvaluationsUsingRubric(state: AppState, rubricId: string): Evaluation[] {
+  return Object.values(state.evaluations).filter((evaluation) => evaluation.rubricId === rubricId);
+}
+
+/** An unreadable evaluation may use any rubric, so no rubric is deleted while one exists. */
+export function hasUnreadableEvaluation(state: AppState): boolean {
+  return state.unreadableRecords.some((record) => record.collection === 'evaluations');
+}
