@@ -1,0 +1,3 @@
+export function AdjustWeightsScreen(): null {
+  return null;
+}

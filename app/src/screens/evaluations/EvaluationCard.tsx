@@ -1,0 +1,82 @@
+import { findLeader, getRatingValues } from '@rankshape/core';
+import { memo, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { AppText } from '../../components/AppText';
+import { CardGroup } from '../../components/Card';
+import { getRubricIcon } from '../../components/getRubricIcon';
+import { IconTile } from '../../components/IconTile';
+import { MiniRadar } from '../../components/radar/MiniRadar';
+import { ScoreWithTier } from '../../components/ScoreWithTier';
+import { ListRow } from '../../list-items/ListRow';
+import { useAppNavigation } from '../../navigation/useAppNavigation';
+import { useEvaluation } from '../../store/hooks';
+import {
+  describePartialRating,
+  describeScore,
+  joinDetails,
+  joinLabel,
+} from '../../translations/descriptions';
+import { getText } from '../../translations/getText';
+import { SwipeToDeleteRow } from './SwipeToDeleteRow';
+
+interface EvaluationCardProps {
+  evaluationId: string;
+  onRequestDelete: (evaluationId: string) => void;
+}
+
+export const EvaluationCard = memo(function EvaluationCard({
+  evaluationId,
+  onRequestDelete,
+}: EvaluationCardProps): ReactElement {
+  const navigation = useAppNavigation();
+  const { evaluation, rubric } = useEvaluation(evaluationId);
+  const { title, participants } = evaluation;
+  const leader = findLeader(rubric.categories, participants);
+  const subtitle = joinDetails(
+    rubric.name,
+    getText('common.participantCount', { count: participants.length }),
+  );
+  const leaderCaption =
+    leader &&
+    joinDetails(
+      getText('evaluations.leader'),
+      leader.isTied && getText('score.tied'),
+      describePartialRating(leader.ratedCategoryCount, rubric.categories.length),
+    );
+  const leaderLabel =
+    leader && joinLabel(leaderCaption, leader.participant.name, describeScore(leader.score));
+
+  return (
+    <View style={styles.item}>
+      <SwipeToDeleteRow
+        itemId={evaluationId}
+        label={joinLabel(title, subtitle, leaderLabel)}
+        onPress={() => navigation.navigate('EvaluationDetail', { evaluationId })}
+        onDelete={() => onRequestDelete(evaluationId)}
+      >
+        <CardGroup>
+          <ListRow leading={<IconTile name={getRubricIcon(rubric)} />} title={title} subtitle={subtitle} />
+          {leader ? (
+            <ListRow
+              leading={
+                <MiniRadar
+                  values={getRatingValues(rubric.categories, leader.participant.ratings)}
+                  size={44}
+                />
+              }
+              overline={leaderCaption}
+              title={leader.participant.name}
+              trailing={<ScoreWithTier score={leader.score} />}
+            />
+          ) : (
+            <AppText variant="caption" color="textSecondary" style={styles.hint}>
+              {getText(participants.length === 0 ? 'evaluations.noParticipants' : 'evaluations.noRatings')}
+            </AppText>
+          )}
+        </CardGroup>
+      </SwipeToDeleteRow>
+    </View>
+  );
+});
+
+const styles = StyleSheet.create({ item: { paddingBottom: 12 }, hint: { padding: 14 } });

@@ -1,0 +1,77 @@
+import type { Category, Participant, RadarLayout } from '@rankshape/core';
+import { useMemo, type ReactElement, type Ref } from 'react';
+import { StyleSheet, View, type TextInput } from 'react-native';
+import { GradientHeader } from '../../components/GradientHeader';
+import { describeRatings } from '../../translations/descriptions';
+import { getText } from '../../translations/getText';
+import { LiveRadar } from './LiveRadar';
+import { LiveRank } from './LiveRank';
+import { LiveScore } from './LiveScore';
+import { NameField } from './NameField';
+import { NameMessage } from './NameMessage';
+import type { ParticipantDraft } from './participantDraft';
+
+interface EditorHeaderProps {
+  draft: ParticipantDraft;
+  categories: Category[];
+  /** The stored participants, which include the draft once it is saved. */
+  participants: Participant[];
+  /** Null collapses the chart to a small one beside the score. */
+  chartLayout: RadarLayout | null;
+  isSubmitted: boolean;
+  nameInputRef: Ref<TextInput>;
+}
+
+export function EditorHeader({
+  draft,
+  categories,
+  participants,
+  chartLayout,
+  isSubmitted,
+  nameInputRef,
+}: EditorHeaderProps): ReactElement {
+  const participantId = draft.store.getState().id;
+  const otherParticipants = useMemo(
+    () => participants.filter(({ id }) => id !== participantId),
+    [participants, participantId],
+  );
+  const storedRatings = participants.find(({ id }) => id === participantId)?.ratings ?? {};
+
+  const score = <LiveScore draft={draft} categories={categories} />;
+  const rank = <LiveRank draft={draft} categories={categories} otherParticipants={otherParticipants} />;
+  const chart = (
+    <View
+      accessible
+      role="img"
+      aria-label={getText('radar.label', { description: describeRatings(categories, storedRatings) })}
+    >
+      <LiveRadar draft={draft} categories={categories} layout={chartLayout} />
+    </View>
+  );
+
+  return (
+    <GradientHeader
+      leaveButton="back"
+      title={<NameField draft={draft} caption={chartLayout && rank} ref={nameInputRef} />}
+      actions={chartLayout && score}
+    >
+      <NameMessage draft={draft} otherParticipants={otherParticipants} isSubmitted={isSubmitted} />
+      {chartLayout ? (
+        chart
+      ) : (
+        <View style={styles.collapsedRow}>
+          <View style={styles.collapsedScore}>
+            {score}
+            {rank}
+          </View>
+          {chart}
+        </View>
+      )}
+    </GradientHeader>
+  );
+}
+
+const styles = StyleSheet.create({
+  collapsedRow: { flexDirection: 'row', alignItems: 'center', gap: 12 },
+  collapsedScore: { flex: 1 },
+});

@@ -1,0 +1,3 @@
+export function RubricEditorScreen(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function RubricsScreen(): null {
+  return null;
+}

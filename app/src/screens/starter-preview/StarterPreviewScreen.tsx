@@ -1,0 +1,3 @@
+export function StarterPreviewScreen(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function VotersScreen(): null {
+  return null;
+}
