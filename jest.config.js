@@ -1,5 +1,3 @@
-const path = require('node:path');
-
 const commonOptions = { modulePathIgnorePatterns: ['<rootDir>/[^/]+/dist/'] };
 
 const nodeOptions = {
@@ -33,8 +31,8 @@ function createAppProject(platform) {
     setupFilesAfterEnv: ['<rootDir>/dev/testing/setupNativeMocks.ts'],
     transformIgnorePatterns: [`/node_modules/(?!${TRANSPILED_PACKAGES.join('|')})`],
     moduleNameMapper: {
-      // Metro resolves this package to its source, whose worklets Babel must compile.
-      '^react-native-gesture-handler$': path.join(__dirname, 'node_modules/react-native-gesture-handler/src'),
+      // Metro resolves this entry point to its source, whose worklets Babel must compile.
+      '^react-native-gesture-handler/ReanimatedSwipeable$': 'react-native-gesture-handler/src/components/ReanimatedSwipeable',
     },
   };
 }

@@ -1,0 +1,3 @@
+export function createFakeVotingService(): null {
+  return null;
+}

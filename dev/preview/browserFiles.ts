@@ -1,0 +1,30 @@
+import type { FileService } from '@rankshape/app/src/services/fileService';
+import type { ImageCapture, PhotoLibrary } from '@rankshape/app/src/services/imageServices';
+import { getDocumentAsync } from 'expo-document-picker';
+import { captureRef } from 'react-native-view-shot';
+
+/** A download stands in for the share sheet and the photo library. */
+async function downloadUrl(url: string, fileName: string): Promise<void> {
+  Object.assign(document.createElement('a'), { href: url, download: fileName }).click();
+}
+
+export const browserFiles: FileService = {
+  shareTextFile: ({ name, mimeType, content }) =>
+    downloadUrl(URL.createObjectURL(new Blob([content], { type: mimeType })), name),
+  shareImage: (uri) => downloadUrl(uri, 'card.png'),
+  async pickFile() {
+    const file = (await getDocumentAsync({ base64: false })).assets?.[0]?.file;
+    return file ? { name: file.name, sizeBytes: file.size, readText: () => file.text() } : null;
+  },
+  // A download leaves no temporary file.
+  deleteTemporaryFiles: async () => undefined,
+};
+
+export const browserPhotoLibrary: PhotoLibrary = {
+  requestAddPermission: async () => true,
+  saveImage: browserFiles.shareImage,
+};
+
+export const browserImageCapture: ImageCapture = {
+  capturePng: (view) => captureRef(view, { format: 'png', result: 'data-uri' }),
+};

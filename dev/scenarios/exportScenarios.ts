@@ -1,0 +1,3 @@
+import type { ScenarioMap } from './scenario';
+
+export const exportScenarios: ScenarioMap = {};
