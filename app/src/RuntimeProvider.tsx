@@ -2,6 +2,7 @@ import { hide as hideSplashScreen } from 'expo-splash-screen';
 import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
 import { loadFonts } from './loadFonts';
 import type { Services } from './services/services';
+import { watchDeletionQueue } from './sharing/watchDeletionQueue';
 import { RuntimeContext } from './store/hooks';
 import { loadRuntime, type Runtime } from './store/runtime';
 
@@ -21,6 +22,8 @@ export function RuntimeProvider({
       .then(([loadedRuntime]) => setRuntime(loadedRuntime), setLoadError)
       .finally(hideSplashScreen);
   }, [services]);
+
+  useEffect(() => (runtime ? watchDeletionQueue(runtime) : undefined), [runtime]);
 
   if (loadError) throw loadError;
   return runtime && <RuntimeContext value={runtime}>{children}</RuntimeContext>;

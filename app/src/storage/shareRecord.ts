@@ -24,6 +24,9 @@ export const shareRecordSchema = z.discriminatedUnion('status', [
     shareId: hexTokenSchema,
     linkId: linkIdSchema,
     open: z.boolean(),
+    /** Whether the service reported that the shared copy no longer exists. */
+    isGone: z.boolean(),
+    /** The server's snapshot, as last uploaded or read. */
     sharedPayload: sharedPayloadSchema,
     lastSyncedAt: z.nullable(timestampSchema),
   }),
@@ -38,3 +41,5 @@ export const shareRecordSchema = z.discriminatedUnion('status', [
 
 export type ShareRecord = z.infer<typeof shareRecordSchema>;
 export type ActiveShare = Extract<ShareRecord, { status: 'active' }>;
+export type PendingShare = Extract<ShareRecord, { status: 'pending' }>;
+export type DeletingShare = Extract<ShareRecord, { status: 'deleting' }>;

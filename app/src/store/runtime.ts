@@ -1,5 +1,7 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import type { Services } from '../services/services';
+import { queuePendingShares } from '../sharing/deletionQueue';
+import { createSharingState, type SharingState } from '../sharing/sharingState';
 import { loadRecords, type LoadedRecords } from '../storage/loadRecords';
 import { createWriteQueue, type WriteQueue } from '../storage/writeQueue';
 import { initializeSeenStarters } from './seenStarters';
@@ -13,6 +15,7 @@ export interface Runtime {
   services: Services;
   store: StoreApi<AppState>;
   writeQueue: WriteQueue;
+  sharing: SharingState;
 }
 
 /** Loads the stored data. Rejects when storage cannot be listed. */
@@ -22,7 +25,8 @@ export async function loadRuntime(services: Services): Promise<Runtime> {
   const writeQueue = createWriteQueue(services.storage, (isStored) =>
     store.setState({ hasWriteFailure: !isStored }),
   );
-  const runtime = { services, store, writeQueue };
+  const runtime = { services, store, writeQueue, sharing: createSharingState(store) };
   initializeSeenStarters(runtime);
+  queuePendingShares(runtime);
   return runtime;
 }

@@ -1,0 +1,20 @@
+import { computeGroupResults, type Category, type GroupResult, type Participant } from '@rankshape/core';
+import type { VoteCache } from '../storage/voteCache';
+import { decodeVote } from './voteEncoding';
+
+export interface GroupSummary {
+  results: GroupResult[];
+  /** The number of votes in `results`, which excludes those that the owner left out. */
+  voteCount: number;
+}
+
+export function computeGroupSummary(
+  categories: Category[],
+  participants: Participant[],
+  cache: VoteCache,
+): GroupSummary {
+  const votes = cache.votes
+    .filter((vote) => !cache.excludedVoteIds.includes(vote.id))
+    .map((vote) => decodeVote(cache, vote));
+  return { results: computeGroupResults(categories, participants, votes), voteCount: votes.length };
+}
