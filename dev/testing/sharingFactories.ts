@@ -3,6 +3,7 @@ import { toSharedPayload } from '@rankshape/app/src/sharing/sharedPayload';
 import { encodeVote, toVoteLayout } from '@rankshape/app/src/sharing/voteEncoding';
 import type { ActiveShare } from '@rankshape/app/src/storage/shareRecord';
 import type { VoteCache } from '@rankshape/app/src/storage/voteCache';
+import type { EvaluationWithRubric } from '@rankshape/app/src/store/selectors';
 import { deriveFakeIds } from '../fakes/fakeVotingService';
 import { buildEvaluation, buildParticipants, buildRatings, buildRubric, TIMESTAMP } from './factories';
 
@@ -28,6 +29,20 @@ export function buildActiveShare(overrides: Partial<ActiveShare> = {}): ActiveSh
     lastSyncedAt: TIMESTAMP,
     ...overrides,
   };
+}
+
+/** Returns an up-to-date share of `sample`. */
+export function buildShareOf(
+  sample: EvaluationWithRubric,
+  overrides: Partial<ActiveShare> = {},
+): ActiveShare {
+  const evaluationId = sample.evaluation.id;
+  return buildActiveShare({
+    id: `${evaluationId}-share`,
+    evaluationId,
+    sharedPayload: toSharedPayload(sample),
+    ...overrides,
+  });
 }
 
 /** `valueRows` has one row for each of `p1`, `p2`, …, and one column for each of `c1`, `c2`, …. */

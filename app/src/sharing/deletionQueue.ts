@@ -22,9 +22,11 @@ export function queuePendingShares(runtime: Runtime): void {
   }
 }
 
-export function queueShareDeletion(runtime: Runtime, share: ShareRecord): void {
+/** Queues `share` at once, and resolves to whether this attempt completed its deletion. */
+export async function queueShareDeletion(runtime: Runtime, share: ShareRecord): Promise<boolean> {
   commitChanges(runtime, [{ collection: 'shares', record: toDeletingShare(share) }]);
-  void processDeletionQueue(runtime);
+  await processDeletionQueue(runtime);
+  return !runtime.store.getState().shares[share.id];
 }
 
 function isDeletionFinal({ lastRequestAt }: DeletingShare): boolean {

@@ -1,5 +1,5 @@
 import { computeGroupResults, type Category, type GroupResult, type Participant } from '@rankshape/core';
-import type { VoteCache } from '../storage/voteCache';
+import type { CachedVote, VoteCache } from '../storage/voteCache';
 import { decodeVote } from './voteEncoding';
 
 export interface GroupSummary {
@@ -8,13 +8,15 @@ export interface GroupSummary {
   voteCount: number;
 }
 
+export function getCountedVotes({ votes, excludedVoteIds }: VoteCache): CachedVote[] {
+  return votes.filter((vote) => !excludedVoteIds.includes(vote.id));
+}
+
 export function computeGroupSummary(
   categories: Category[],
   participants: Participant[],
   cache: VoteCache,
 ): GroupSummary {
-  const votes = cache.votes
-    .filter((vote) => !cache.excludedVoteIds.includes(vote.id))
-    .map((vote) => decodeVote(cache, vote));
+  const votes = getCountedVotes(cache).map((vote) => decodeVote(cache, vote));
   return { results: computeGroupResults(categories, participants, votes), voteCount: votes.length };
 }

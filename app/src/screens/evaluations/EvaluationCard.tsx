@@ -4,11 +4,16 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { CardGroup } from '../../components/Card';
 import { getRubricIcon } from '../../components/getRubricIcon';
+import type { IconName } from '../../components/Icon';
 import { IconTile } from '../../components/IconTile';
+import { Pill } from '../../components/Pill';
 import { MiniRadar } from '../../components/radar/MiniRadar';
 import { ScoreWithTier } from '../../components/ScoreWithTier';
+import { useIsCompactLayout } from '../../hooks/layoutHooks';
 import { ListRow } from '../../list-items/ListRow';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
+import { getVotingState, type VotingState } from '../../sharing/shareSelectors';
+import { useActiveShare } from '../../sharing/useActiveShare';
 import { useEvaluation } from '../../store/hooks';
 import {
   describePartialRating,
@@ -18,6 +23,22 @@ import {
 } from '../../translations/descriptions';
 import { getText } from '../../translations/getText';
 import { SwipeToDeleteRow } from './SwipeToDeleteRow';
+
+const BADGE_ICONS: Record<VotingState, IconName> = {
+  open: 'link-variant',
+  closed: 'lock-outline',
+  gone: 'link-variant-off',
+};
+
+function ShareBadge({ state }: { state: VotingState }): ReactElement {
+  return (
+    <Pill
+      variant={state === 'open' ? 'accent' : 'neutral'}
+      icon={BADGE_ICONS[state]}
+      label={getText(`sharing.badges.${state}`)}
+    />
+  );
+}
 
 interface EvaluationCardProps {
   evaluationId: string;
@@ -30,6 +51,10 @@ export const EvaluationCard = memo(function EvaluationCard({
 }: EvaluationCardProps): ReactElement {
   const navigation = useAppNavigation();
   const { evaluation, rubric } = useEvaluation(evaluationId);
+  const share = useActiveShare(evaluationId);
+  const isCompact = useIsCompactLayout();
+  const votingState = share && getVotingState(share);
+  const badge = votingState && <ShareBadge state={votingState} />;
   const { title, participants } = evaluation;
   const leader = findLeader(rubric.categories, participants);
   const subtitle = joinDetails(
@@ -50,12 +75,25 @@ export const EvaluationCard = memo(function EvaluationCard({
     <View style={styles.item}>
       <SwipeToDeleteRow
         itemId={evaluationId}
-        label={joinLabel(title, subtitle, leaderLabel)}
+        label={joinLabel(
+          title,
+          subtitle,
+          votingState && getText(`sharing.badges.${votingState}`),
+          leaderLabel,
+        )}
         onPress={() => navigation.navigate('EvaluationDetail', { evaluationId })}
         onDelete={() => onRequestDelete(evaluationId)}
       >
         <CardGroup>
-          <ListRow leading={<IconTile name={getRubricIcon(rubric)} />} title={title} subtitle={subtitle} />
+          <View>
+            <ListRow
+              leading={<IconTile name={getRubricIcon(rubric)} />}
+              title={title}
+              subtitle={subtitle}
+              trailing={!isCompact && badge}
+            />
+            {isCompact && badge && <View style={styles.badgeRow}>{badge}</View>}
+          </View>
           {leader ? (
             <ListRow
               leading={
@@ -79,4 +117,9 @@ export const EvaluationCard = memo(function EvaluationCard({
   );
 });
 
-const styles = StyleSheet.create({ item: { paddingBottom: 12 }, hint: { padding: 14 } });
+const styles = StyleSheet.create({
+  item: { paddingBottom: 12 },
+  hint: { padding: 14 },
+  // Beside the title, the badge would leave it too little width. The left padding aligns both.
+  badgeRow: { flexDirection: 'row', marginTop: -6, paddingLeft: 70, paddingBottom: 12 },
+});
