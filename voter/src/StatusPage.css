@@ -8,6 +8,12 @@
   padding: 20px var(--gutter);
 }
 
+@media (width >= 960px) {
+  .status-page > header {
+    padding: 32px;
+  }
+}
+
 .status-page > main {
   display: grid;
   place-items: center;

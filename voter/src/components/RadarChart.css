@@ -46,6 +46,11 @@
   width: 44px;
 }
 
+.radar-mini .radar-outline {
+  fill: var(--surface-muted);
+  fill-opacity: 0.5;
+}
+
 .radar-mini .radar-series {
   stroke-width: 1.5;
 }

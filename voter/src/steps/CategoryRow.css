@@ -39,6 +39,12 @@
   cursor: inherit;
 }
 
+.category-skip input:not(:checked) {
+  border: 1.5px solid var(--control-border);
+  border-radius: 3px;
+  appearance: none;
+}
+
 .category-skip :checked + span {
   color: var(--accent);
 }
