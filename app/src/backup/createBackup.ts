@@ -1,0 +1,45 @@
+import { MAX_BACKUP_BYTES } from '@rankshape/core';
+import type { TextFile } from '../services/fileService';
+import { SCHEMA_VERSION } from '../storage/records';
+import type { Runtime } from '../store/runtime';
+import { getCurrentTimestamp } from '../store/timestamps';
+import { BackupError } from './backupError';
+import { BACKUP_FORMAT, type Backup } from './backupFormat';
+import { loadAllVoteCaches } from './loadAllVoteCaches';
+import { toUnlinkedShare } from './toUnlinkedShare';
+
+/** Copies from the store, so the result has changes whose write failed, and lacks `unreadableRecords`. */
+export async function createBackup(runtime: Runtime): Promise<Backup> {
+  await loadAllVoteCaches(runtime);
+  const { rubrics, evaluations, shares, voteCaches } = runtime.store.getState();
+  return {
+    // `format` is first, so that a truncated file is still recognized.
+    format: BACKUP_FORMAT,
+    schemaVersion: SCHEMA_VERSION,
+    createdAt: getCurrentTimestamp(),
+    rubrics: Object.values(rubrics),
+    evaluations: Object.values(evaluations),
+    shares: Object.values(shares).map((share) =>
+      share.status === 'active' && evaluations[share.evaluationId] ? share : toUnlinkedShare(share),
+    ),
+    voteCaches: Object.values(voteCaches).filter(({ id }) => evaluations[id]),
+  };
+}
+
+/** Returns the date of `timestamp` in the local time zone, as YYYY-MM-DD. */
+function formatLocalDate(timestamp: string): string {
+  const date = new Date(timestamp);
+  const parts = [date.getFullYear(), date.getMonth() + 1, date.getDate()];
+  return parts.map((part) => String(part).padStart(2, '0')).join('-');
+}
+
+/** Throws a `BackupError` when the file would be too large to restore. */
+export function toBackupFile(backup: Backup): TextFile {
+  const content = JSON.stringify(backup);
+  if (new TextEncoder().encode(content).length > MAX_BACKUP_BYTES) throw new BackupError('too-large');
+  return {
+    name: `${BACKUP_FORMAT}-${formatLocalDate(backup.createdAt)}.json`,
+    mimeType: 'application/json',
+    content,
+  };
+}
