@@ -12,6 +12,10 @@ export function normalizeText(text: string): string {
   return text.trim().normalize('NFC');
 }
 
+export function isBlank(text: string): boolean {
+  return INVISIBLE_TEXT_PATTERN.test(text);
+}
+
 /** Counts code points, so a surrogate pair is one character. */
 export function countCharacters(text: string): number {
   return Array.from(text).length;
@@ -20,7 +24,7 @@ export function countCharacters(text: string): number {
 /** Validates the normalized form of `text` against `limit`. Returns null when it is valid. */
 export function getTextError(text: string, limit: TextLimit): TextError | null {
   const normalizedText = normalizeText(text);
-  if (limit.min > 0 && INVISIBLE_TEXT_PATTERN.test(normalizedText)) return 'blank';
+  if (limit.min > 0 && isBlank(normalizedText)) return 'blank';
   // The UTF-16 length is an upper bound on the code point count, and is free to read.
   const isTooLong = normalizedText.length > limit.max && countCharacters(normalizedText) > limit.max;
   return isTooLong ? 'too-long' : null;

@@ -1,6 +1,5 @@
 import { evaluationScenarios } from './evaluationScenarios';
 import { exportScenarios } from './exportScenarios';
-import { listScenarios } from './listScenarios';
 import { rubricScenarios } from './rubricScenarios';
 import type { Scenario, ScenarioMap } from './scenario';
 import { settingsScenarios } from './settingsScenarios';
@@ -9,7 +8,6 @@ import { sharingScenarios } from './sharingScenarios';
 const SCENARIOS: ScenarioMap = {
   ...evaluationScenarios,
   ...rubricScenarios,
-  ...listScenarios,
   ...sharingScenarios,
   ...exportScenarios,
   ...settingsScenarios,

@@ -44,6 +44,7 @@ export const evaluationScenarios: ScenarioMap = {
   detail: () => buildDetailScenario(FLATS),
   'detail-tied': () => buildDetailScenario(FILMS),
   'detail-longest': () => buildDetailScenario(LONGEST_TEXT),
+  'detail-1': () => buildDetailScenario(generateEvaluation({ participantCount: 1, categoryCount: 3 })),
   'detail-100': () => buildDetailScenario(generateEvaluation({ participantCount: 100, categoryCount: 12 })),
   'detail-1000': () => buildDetailScenario(generateEvaluation({ participantCount: 1000, categoryCount: 12 })),
   'five-equal-weights': () =>

@@ -5,6 +5,9 @@ import { Icon } from './Icon';
 import { IconButton } from './IconButton';
 import { TextField } from './TextField';
 
+/** A shorter list of participants needs no search field. */
+export const MIN_SEARCHABLE_COUNT = 9;
+
 interface SearchFieldProps {
   label: string;
   query: string;

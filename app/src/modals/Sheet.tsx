@@ -11,11 +11,13 @@ import { ModalLayer } from './ModalLayer';
 interface SheetProps {
   title: string;
   onDismiss: () => void;
+  /** Set when `children` is a virtualized list, which needs a fixed height and does its own scrolling. */
+  listHeight?: number;
   children: ReactNode;
 }
 
 /** A bottom sheet with scrolling content. Open while mounted. */
-export function Sheet({ title, onDismiss, children }: SheetProps): ReactElement {
+export function Sheet({ title, onDismiss, listHeight, children }: SheetProps): ReactElement {
   const insets = useSafeAreaInsets();
   useAnnouncement(title);
   return (
@@ -31,13 +33,17 @@ export function Sheet({ title, onDismiss, children }: SheetProps): ReactElement 
         </AppText>
         <IconButton variant="muted" icon="close" label={getText('common.close')} onPress={onDismiss} />
       </View>
-      <ScrollView
-        alwaysBounceVertical={false}
-        keyboardShouldPersistTaps="handled"
-        contentContainerStyle={[styles.content, { paddingBottom: insets.bottom + SCREEN_PADDING }]}
-      >
-        {children}
-      </ScrollView>
+      {listHeight ? (
+        <View style={[styles.list, { height: listHeight }]}>{children}</View>
+      ) : (
+        <ScrollView
+          alwaysBounceVertical={false}
+          keyboardShouldPersistTaps="handled"
+          contentContainerStyle={[styles.content, { paddingBottom: insets.bottom + SCREEN_PADDING }]}
+        >
+          {children}
+        </ScrollView>
+      )}
     </ModalLayer>
   );
 }
@@ -51,5 +57,6 @@ const styles = StyleSheet.create({
     paddingBottom: 12,
   },
   title: { flex: 1 },
+  list: { flexShrink: 1 },
   content: { paddingHorizontal: SCREEN_PADDING, gap: 12 },
 });

@@ -22,11 +22,14 @@ function setParticipants(runtime: Runtime, evaluationId: string, participants: P
   updateEvaluation(runtime, evaluationId, () => ({ participants }));
 }
 
-export function appendParticipants(
-  runtime: Runtime,
-  evaluationId: string,
-  newParticipants: Participant[],
-): void {
+/** Appends one unrated participant per name, in one write. */
+export function addParticipants(runtime: Runtime, evaluationId: string, names: string[]): void {
+  const newParticipants = names.map((name) => ({
+    id: runtime.services.random.createId(),
+    name,
+    note: '',
+    ratings: {},
+  }));
   setParticipants(runtime, evaluationId, [...getParticipants(runtime, evaluationId), ...newParticipants]);
 }
 
@@ -35,7 +38,7 @@ export function saveParticipant(runtime: Runtime, evaluationId: string, particip
   const participants = getParticipants(runtime, evaluationId);
   const storedParticipant = participants.find(({ id }) => id === participant.id);
   if (!storedParticipant) {
-    appendParticipants(runtime, evaluationId, [participant]);
+    setParticipants(runtime, evaluationId, [...participants, participant]);
   } else if (!isEqual(storedParticipant, participant)) {
     setParticipants(
       runtime,

@@ -1,3 +1,0 @@
-import type { ScenarioMap } from './scenario';
-
-export const listScenarios: ScenarioMap = {};
