@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
 import { Button as PaperButton } from 'react-native-paper';
+import { useIsNarrowLayout } from '../hooks/layoutHooks';
 import { BUTTON_HEIGHT, MIN_TOUCH_SIZE, RADII, TYPOGRAPHY, useColors, type ColorName } from '../theme';
 import { Icon, type IconName } from './Icon';
 
@@ -42,13 +43,18 @@ export function Button({
 }: ButtonProps): ReactElement {
   const colors = useColors();
   const { mode, fill, text } = VARIANTS[variant];
-  const hasIcon = icon !== undefined || isLoading;
+  // In a narrow layout the label needs the icon's space.
+  const visibleIcon = useIsNarrowLayout() ? undefined : icon;
+  const hasIcon = visibleIcon !== undefined || isLoading;
   return (
     <PaperButton
       mode={mode}
       buttonColor={fill && colors[fill]}
       textColor={colors[text]}
-      icon={icon && (() => <Icon name={icon} size={20} color={isDisabled ? 'controlBorder' : text} />)}
+      icon={
+        visibleIcon &&
+        (() => <Icon name={visibleIcon} size={20} color={isDisabled ? 'controlBorder' : text} />)
+      }
       disabled={isDisabled}
       loading={isLoading}
       onPress={() => {

@@ -1,15 +1,16 @@
 import { Children, type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { useIsLargeText } from '../hooks/layoutHooks';
+import { useIsNarrowLayout } from '../hooks/layoutHooks';
 import { BUTTON_HEIGHT, createThemedStyles, SCREEN_PADDING } from '../theme';
 
 const VERTICAL_PADDING = 12;
 const BUTTON_GAP = 8;
+const MIN_ROW_WIDTH = 300;
 
 /** Returns the height of a two-button footer, without the bottom inset. */
 export function useFooterHeight(): number {
-  const buttonsHeight = useIsLargeText() ? 2 * BUTTON_HEIGHT + BUTTON_GAP : BUTTON_HEIGHT;
+  const buttonsHeight = useIsNarrowLayout(MIN_ROW_WIDTH) ? 2 * BUTTON_HEIGHT + BUTTON_GAP : BUTTON_HEIGHT;
   return buttonsHeight + 2 * VERTICAL_PADDING;
 }
 
@@ -17,10 +18,10 @@ export function useFooterHeight(): number {
 export function ScreenFooter({ children }: { children: ReactNode }): ReactElement {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
-  const isLargeText = useIsLargeText();
+  const isStacked = useIsNarrowLayout(MIN_ROW_WIDTH);
   return (
     <View
-      style={[styles.footer, !isLargeText && styles.row, { paddingBottom: insets.bottom + VERTICAL_PADDING }]}
+      style={[styles.footer, !isStacked && styles.row, { paddingBottom: insets.bottom + VERTICAL_PADDING }]}
     >
       {Children.map(children, (button) => button && <View style={styles.cell}>{button}</View>)}
     </View>

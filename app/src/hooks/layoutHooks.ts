@@ -2,6 +2,7 @@ import { useWindowDimensions } from 'react-native';
 import { MAX_PINNED_FONT_SCALE } from '../theme';
 
 const SHORT_SCREEN_HEIGHT = 660;
+const NARROW_SCREEN_WIDTH = 360;
 
 export function useIsLargeText(): boolean {
   return useWindowDimensions().fontScale > MAX_PINNED_FONT_SCALE;
@@ -12,4 +13,10 @@ export function useIsCompactLayout(): boolean {
   const isShortScreen = useWindowDimensions().height < SHORT_SCREEN_HEIGHT;
   const isLargeText = useIsLargeText();
   return isShortScreen || isLargeText;
+}
+
+/** Whether a line holds less text than it does at `minWidth` with the default text size. */
+export function useIsNarrowLayout(minWidth: number = NARROW_SCREEN_WIDTH): boolean {
+  const { width, fontScale } = useWindowDimensions();
+  return width / fontScale < minWidth;
 }

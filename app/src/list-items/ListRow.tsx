@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../components/AppText';
-import { useIsLargeText } from '../hooks/layoutHooks';
+import { useIsNarrowLayout } from '../hooks/layoutHooks';
 import type { ColorName } from '../theme';
 
 interface ListRowProps {
@@ -26,9 +26,9 @@ export function ListRow({
   subtitleLineCount,
   trailing,
 }: ListRowProps): ReactElement {
-  const titleLineCount = useIsLargeText() ? 5 : 3;
+  const isNarrow = useIsNarrowLayout();
   return (
-    <View style={styles.row}>
+    <View style={[styles.row, isNarrow && styles.narrowRow]}>
       {leading}
       <View style={styles.text}>
         {overline ? (
@@ -36,7 +36,7 @@ export function ListRow({
             {overline}
           </AppText>
         ) : null}
-        <AppText variant="headline" color={titleColor} numberOfLines={titleLineCount}>
+        <AppText variant="headline" color={titleColor} numberOfLines={isNarrow ? 5 : 3}>
           {title}
         </AppText>
         {subtitle ? (
@@ -52,5 +52,6 @@ export function ListRow({
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: 12, paddingHorizontal: 14, paddingVertical: 12 },
+  narrowRow: { gap: 8, paddingHorizontal: 10 },
   text: { flex: 1 },
 });

@@ -2,9 +2,9 @@ import type { Rubric, Starter } from '@rankshape/core';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { getRubricIcon } from '../../components/getRubricIcon';
-import { Icon } from '../../components/Icon';
 import { IconTile } from '../../components/IconTile';
 import { Pill } from '../../components/Pill';
+import { RadioIcon } from '../../components/RadioIcon';
 import { Touchable } from '../../components/Touchable';
 import { ListRow } from '../../list-items/ListRow';
 import { createThemedStyles } from '../../theme';
@@ -47,11 +47,7 @@ export function RubricOption({
         trailing={
           <>
             {badge !== undefined && <Pill label={badge} />}
-            <Icon
-              name={isSelected ? 'check-circle' : 'circle-outline'}
-              size={24}
-              color={isSelected ? 'accent' : 'controlBorder'}
-            />
+            <RadioIcon isSelected={isSelected} />
           </>
         }
       />

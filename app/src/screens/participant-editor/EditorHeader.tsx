@@ -53,7 +53,7 @@ export function EditorHeader({
     <GradientHeader
       leaveButton="back"
       title={<NameField draft={draft} caption={chartLayout && rank} ref={nameInputRef} />}
-      actions={chartLayout && score}
+      actions={chartLayout && <View style={styles.titleScore}>{score}</View>}
     >
       <NameMessage draft={draft} otherParticipants={otherParticipants} isSubmitted={isSubmitted} />
       {chartLayout ? (
@@ -72,6 +72,8 @@ export function EditorHeader({
 }
 
 const styles = StyleSheet.create({
+  // Fits "100.0", so that the name does not reflow and move the sliders during a drag.
+  titleScore: { minWidth: 136, alignItems: 'flex-end' },
   collapsedRow: { flexDirection: 'row', alignItems: 'center', gap: 12 },
   collapsedScore: { flex: 1 },
 });

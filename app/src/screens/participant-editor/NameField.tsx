@@ -15,6 +15,10 @@ import {
 import { getText } from '../../translations/getText';
 import { isNameValid, type ParticipantDraft } from './participantDraft';
 
+/** A longer name does not fit beside the score at the title size. */
+const MAX_TITLE_LENGTH = 12;
+const CAPTION_HEIGHT = 18;
+
 interface NameFieldProps {
   draft: ParticipantDraft;
   /** A line of text below the name. */
@@ -61,7 +65,7 @@ export function NameField({ draft, caption, ref }: NameFieldProps): ReactElement
         style={[styles.nameButton, caption ? styles.nameButtonOverCaption : null]}
       >
         <AppText
-          variant="title"
+          variant={name.length > MAX_TITLE_LENGTH ? 'headline' : 'title'}
           color="onGradient"
           numberOfLines={2}
           maxFontSizeMultiplier={MAX_PINNED_FONT_SCALE}
@@ -75,8 +79,6 @@ export function NameField({ draft, caption, ref }: NameFieldProps): ReactElement
     </View>
   );
 }
-
-const CAPTION_HEIGHT = 18;
 
 const useStyles = createThemedStyles((colors) => ({
   inputGroup: { gap: 2 },

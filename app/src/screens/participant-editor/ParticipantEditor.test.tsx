@@ -14,7 +14,9 @@ async function readStoredRatings(services) {
 }
 
 function sendAccessibilityAction(categoryName, actionName) {
-  fireEvent(screen.getByRole('adjustable', { name: categoryName }), 'accessibilityAction', { nativeEvent: { actionName } });
+  fireEvent(screen.getByRole('adjustable', { name: categoryName }), 'accessibilityAction', {
+    nativeEvent: { actionName },
+  });
 }
 
 test('shows 70.0 and tier B for ratings of 10 and 6 at weights 1 and 3', async () => {
@@ -40,7 +42,11 @@ describe('while the finger is down', () => {
 
     dragSlider('Value', 4.5);
 
-    expect(screen.UNSAFE_getByType(RadarFrame).findByType(RadarPolygon).props.values).toEqual([null, 4.5, null]);
+    expect(screen.UNSAFE_getByType(RadarFrame).findByType(RadarPolygon).props.values).toEqual([
+      null,
+      4.5,
+      null,
+    ]);
   });
 
   test('updates the rank', async () => {
@@ -141,18 +147,23 @@ test.each([
   ['decrement', 7, 6.5],
   ['increment', 10, 10],
   ['decrement', null, 0],
-])('the accessibility action %s changes %p to %p and saves it', async (actionName, rating, expectedRating) => {
-  const { services } = await renderEditor({ participants: buildParticipants({ Alpha: [rating] }) });
+])(
+  'the accessibility action %s changes %p to %p and saves it',
+  async (actionName, rating, expectedRating) => {
+    const { services } = await renderEditor({ participants: buildParticipants({ Alpha: [rating] }) });
 
-  sendAccessibilityAction('Taste', actionName);
+    sendAccessibilityAction('Taste', actionName);
 
-  expect(await readStoredRatings(services)).toEqual({ c1: expectedRating });
-});
+    expect(await readStoredRatings(services)).toEqual({ c1: expectedRating });
+  },
+);
 
 test('lists each category and value in the text alternative of the chart', async () => {
   await renderEditor({ participants: buildParticipants({ Alpha: [7, null, 0] }) });
 
-  expect(screen.getByLabelText('Radar chart. Taste 7.0 out of 10, Value Not rated, Service 0.0 out of 10')).toBeVisible();
+  expect(
+    screen.getByLabelText('Radar chart. Taste 7.0 out of 10, Value Not rated, Service 0.0 out of 10'),
+  ).toBeVisible();
 });
 
 test.each([
@@ -181,10 +192,13 @@ describe('the labeled chart collapses', () => {
   });
 
   test('while the keyboard is open', async () => {
-    await useKeyboardState.withImplementation((selector) => selector({ isVisible: true }), async () => {
-      await renderEditor();
+    await useKeyboardState.withImplementation(
+      (selector) => selector({ isVisible: true }),
+      async () => {
+        await renderEditor();
 
-      expect(screen.UNSAFE_queryByType(RadarFrame)).toBeNull();
-    });
+        expect(screen.UNSAFE_queryByType(RadarFrame)).toBeNull();
+      },
+    );
   });
 });

@@ -5,6 +5,7 @@ import { useStore } from 'zustand';
 import { AppText } from '../../components/AppText';
 import { Icon } from '../../components/Icon';
 import { Touchable } from '../../components/Touchable';
+import { WeightSuffix } from '../../components/WeightSuffix';
 import { useIsLargeText } from '../../hooks/layoutHooks';
 import { MAX_PINNED_FONT_SCALE, MIN_TOUCH_SIZE } from '../../theme';
 import { formatCategoryName } from '../../translations/descriptions';
@@ -49,14 +50,10 @@ export const RatingRow = memo(function RatingRow({
   return (
     <View style={styles.row}>
       <View style={!isLargeText && styles.labelRow}>
-        <View aria-hidden style={styles.nameGroup}>
-          <AppText variant="headline" style={styles.name}>
-            {formatCategoryName(category.name, categoryIndex, isNumbered)}
-          </AppText>
-          <AppText variant="caption" color="textSecondary">
-            ×{category.weight}
-          </AppText>
-        </View>
+        <AppText variant="headline" style={styles.name}>
+          {formatCategoryName(category.name, categoryIndex, isNumbered)}
+          <WeightSuffix weight={category.weight} />
+        </AppText>
         <View style={styles.controls}>
           <Touchable
             role="checkbox"
@@ -85,15 +82,7 @@ export const RatingRow = memo(function RatingRow({
 const styles = StyleSheet.create({
   row: { paddingHorizontal: 14 },
   labelRow: { flexDirection: 'row', alignItems: 'center', columnGap: 8 },
-  nameGroup: {
-    flexGrow: 1,
-    flexShrink: 1,
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: 6,
-    paddingTop: 12,
-  },
-  name: { flexShrink: 1 },
+  name: { flexGrow: 1, flexShrink: 1, paddingTop: 12 },
   controls: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between' },
   toggle: { flexDirection: 'row', alignItems: 'center', gap: 4, minHeight: MIN_TOUCH_SIZE, paddingTop: 12 },
   value: { minWidth: 50, paddingTop: 12, textAlign: 'right' },

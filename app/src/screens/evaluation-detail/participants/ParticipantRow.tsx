@@ -9,6 +9,7 @@ import { memo, type ReactElement } from 'react';
 import { MiniRadar } from '../../../components/radar/MiniRadar';
 import { ScoreWithTier } from '../../../components/ScoreWithTier';
 import { Touchable } from '../../../components/Touchable';
+import { useIsNarrowLayout } from '../../../hooks/layoutHooks';
 import { ListRow } from '../../../list-items/ListRow';
 import { describePartialRating, describeScore, joinLabel } from '../../../translations/descriptions';
 import { getText } from '../../../translations/getText';
@@ -25,6 +26,7 @@ export const ParticipantRow = memo(function ParticipantRow({
   onPress,
 }: ParticipantRowProps): ReactElement {
   const { id, name, ratings } = participant;
+  const radarSize = useIsNarrowLayout() ? 40 : 50;
   const { score, ratedCategoryCount } = scoreParticipant(categories, participant, ratings);
   const bestCategory = findBestCategory(categories, ratings);
   const detail =
@@ -33,7 +35,7 @@ export const ParticipantRow = memo(function ParticipantRow({
   return (
     <Touchable aria-label={joinLabel(name, describeScore(score), detail)} onPress={() => onPress(id)}>
       <ListRow
-        leading={<MiniRadar values={getRatingValues(categories, ratings)} size={50} />}
+        leading={<MiniRadar values={getRatingValues(categories, ratings)} size={radarSize} />}
         title={name}
         subtitle={detail ?? getText('score.notRatedYet')}
         subtitleLineCount={2}

@@ -6,7 +6,7 @@ import { CardSegment } from '../../../components/Card';
 import { EmptyState } from '../../../components/EmptyState';
 import { FilterChip } from '../../../components/FilterChip';
 import { IconTile } from '../../../components/IconTile';
-import { SearchField } from '../../../components/SearchField';
+import { MIN_SEARCHABLE_COUNT, SearchField } from '../../../components/SearchField';
 import { VirtualList } from '../../../components/VirtualList';
 import { useParticipantNavigation } from '../../../navigation/useParticipantNavigation';
 import type { EvaluationWithRubric } from '../../../store/selectors';
@@ -14,8 +14,6 @@ import { getText } from '../../../translations/getText';
 import { AddParticipantsFooter } from '../AddParticipantsFooter';
 import { NoParticipantsState } from '../NoParticipantsState';
 import { ParticipantRow } from './ParticipantRow';
-
-const MIN_SEARCHABLE_COUNT = 9;
 
 export function ParticipantsSegment({ evaluation, rubric }: EvaluationWithRubric): ReactElement {
   const { participants } = evaluation;
