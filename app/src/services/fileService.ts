@@ -1,4 +1,5 @@
 export interface TextFile {
+  /** One path segment with an extension, from which iOS derives the type. */
   name: string;
   mimeType: string;
   content: string;
@@ -17,6 +18,6 @@ export interface FileService {
   shareImage(uri: string): Promise<void>;
   /** Opens the system document picker. Resolves to null when the user cancels. */
   pickFile(): Promise<PickedFile | null>;
-  /** Deletes every file that sharing, picking or image capture left in temporary storage. */
+  /** Deletes every file that sharing, picking or image capture left in temporary storage, in any launch. */
   deleteTemporaryFiles(): Promise<void>;
 }
