@@ -24,6 +24,8 @@ test.each([
   ['Markdown checkboxes', '- [ ] Alpha\n- [x] Beta'],
   ['tab-separated rows', 'Alpha\t9\tgood\nBeta\t7\t'],
   ['a multi-line cell in a later column', 'Alpha\t"first\nsecond"\nBeta\t7'],
+  ['rows with every cell quoted', '"Alpha"\t"9"\n"Beta"\t"7"'],
+  ['a code fence from a chat', '```text\nAlpha\nBeta\n```'],
   ['a comma-separated line', 'Alpha, Beta,\n'],
   ['a semicolon-separated line', 'Alpha;Beta'],
   ['a line with fullwidth commas', 'Alpha，Beta'],
@@ -68,6 +70,10 @@ test.each([
 
 test('unescapes quotes in a spreadsheet cell', () => {
   expect(parseParticipantList('"27"" monitor"\t9\nBeta\t7')).toEqual(['27" monitor', 'Beta']);
+});
+
+test('replaces a no-break space from a web page with a space', () => {
+  expect(parseParticipantList('Mill\u00A0Lane')).toEqual(['Mill Lane']);
 });
 
 test('returns duplicates', () => {

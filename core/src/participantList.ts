@@ -1,6 +1,7 @@
 import { isBlank, normalizeText } from './text';
 
 const LINE_BREAK_PATTERN = /\r\n|[\r\v\f\u0085\u2028\u2029]/g;
+const CODE_FENCE_PATTERN = /^```\w*$/;
 /** A cell as a spreadsheet quotes it. */
 const QUOTED_CELL_PATTERN = /(^|\t)"([^"]*(?:""[^"]*)*)"(?=\t|$)/gm;
 /** Whitespace, and the zero-width characters that chat apps put before a line. */
@@ -23,10 +24,11 @@ const AMBIGUOUS_BULLET_PATTERN = /^[-*](?![\d*])/;
 const SEMICOLON_ITEM_PATTERN = / ?"[^"]*"(?=;|$)|[^;；؛]+/g;
 const COMMA_ITEM_PATTERN = / ?"[^"]*"(?=,|$)|(?:\d(?:,\d{3})+ |[^,，、،])+/g;
 
-/** Unquotes the cells that contain a line break or a quote, and puts each on one line. */
+/** Unquotes spreadsheet cells and puts each on one line. Outside a table, plain quotes are part of the name. */
 function unquoteCells(text: string): string {
+  const isTable = text.includes('"\t');
   return text.replace(QUOTED_CELL_PATTERN, (cell, separator: string, content: string) =>
-    /\n|""/.test(content) ? separator + content.replace(/""/g, '"').replace(/\s+/g, ' ') : cell,
+    isTable || /\n|""/.test(content) ? separator + content.replace(/""/g, '"').replace(/\s+/g, ' ') : cell,
   );
 }
 
@@ -58,7 +60,12 @@ function extractName(line: string): string {
     removeIndent(line),
   );
   const [firstCell = ''] = content.split('\t');
-  return normalizeText(firstCell.trim().replace(/[,;]$/, ''));
+  return normalizeText(
+    firstCell
+      .trim()
+      .replace(/[,;]$/, '')
+      .replace(/\u00A0/g, ' '),
+  );
 }
 
 /** Extracts names from pasted text, in order. Duplicates and overlong names are returned for the caller to flag. */
@@ -66,7 +73,7 @@ export function parseParticipantList(text: string): string[] {
   const lines = unquoteCells(removeIndent(text.replace(LINE_BREAK_PATTERN, '\n')))
     .split('\n')
     .map(removeIndent)
-    .filter((line) => line !== '');
+    .filter((line) => line !== '' && !CODE_FENCE_PATTERN.test(line));
   const items = lines.flatMap((line) =>
     lines.length === 1 && !line.includes('\t') ? splitSingleLine(line) : line,
   );
