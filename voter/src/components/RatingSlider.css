@@ -76,12 +76,6 @@
 
 @media (prefers-reduced-motion: no-preference) {
   .slider-thumb {
-    transition:
-      left 70ms ease-out,
-      scale 120ms ease-out;
-  }
-
-  .slider-track::after {
-    transition: right 70ms ease-out;
+    transition: scale 120ms ease-out;
   }
 }

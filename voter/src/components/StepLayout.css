@@ -93,7 +93,8 @@
   }
 }
 
-@media (height < 22em) {
+/* On a short screen, or at a large text size, a pinned footer would cover most of the content. */
+@media (height < 28em) {
   .step-footer {
     position: static;
   }
