@@ -43,8 +43,6 @@ function isWithinBallotSize(values: VoteValues): boolean {
   );
 }
 
-// The @__PURE__ annotations keep these schemas out of the voter page, which imports this module.
-
 export const createShareRequestSchema = z.object({
   shareSecret: hexTokenSchema,
   sharedPayload: sharedPayloadSchema,
@@ -58,7 +56,7 @@ export const ownerRequestSchema = z.object({ shareId: hexTokenSchema, shareSecre
 export const updateShareRequestSchema = z.extend(ownerRequestSchema, { sharedPayload: sharedPayloadSchema });
 
 export const deleteAllRequestSchema = z.object({
-  shareSecrets: /* @__PURE__ */ z
+  shareSecrets: z
     .array(hexTokenSchema)
     .check(z.maxLength(MAX_SECRETS_PER_REQUEST, `must have at most ${MAX_SECRETS_PER_REQUEST} items`)),
 });
@@ -66,8 +64,8 @@ export const deleteAllRequestSchema = z.object({
 export const submitVoteRequestSchema = z.object({
   linkId: linkIdSchema,
   voterToken: hexTokenSchema,
-  nickname: /* @__PURE__ */ createTextSchema(TEXT_LIMITS.nickname),
-  values: /* @__PURE__ */ voteValuesSchema.check(
+  nickname: createTextSchema(TEXT_LIMITS.nickname),
+  values: voteValuesSchema.check(
     z.refine(
       isWithinBallotSize,
       `must have at most ${MAX_SHARED_PARTICIPANT_COUNT} participants with at most ${MAX_CATEGORY_COUNT} ratings each`,
