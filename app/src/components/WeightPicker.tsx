@@ -26,7 +26,7 @@ interface WeightPickerProps {
   onChange: (weight: number) => void;
 }
 
-/** A radio group that fills up to the selected weight, and grows to the available width. */
+/** A radio group that fills up to the selected weight, and spans the width of its parent. */
 export function WeightPicker({ categoryName, weight, onChange }: WeightPickerProps): ReactElement {
   const styles = useStyles();
   const { haptics } = useRuntime().services;
@@ -71,7 +71,7 @@ export function WeightPicker({ categoryName, weight, onChange }: WeightPickerPro
 }
 
 const useStyles = createThemedStyles((colors) => ({
-  group: { flexDirection: 'row', flexGrow: 1, marginHorizontal: -OPTION_INSET },
+  group: { flexDirection: 'row', marginHorizontal: -OPTION_INSET },
   touchTarget: {
     flexGrow: 1,
     width: MIN_TOUCH_SIZE,

@@ -36,18 +36,20 @@ export function WeightsPanel({ categories, onChangeWeight }: WeightsPanelProps):
         {addWeightPercentages(categories).map(({ id, name, weight, percentage }) => (
           <View key={id} style={!isStacked && styles.row}>
             <View style={isStacked ? styles.row : { width: nameColumnWidth }}>
-              <AppText variant="label" style={isStacked && styles.stackedName}>
+              <AppText variant="label" style={isStacked && styles.fill}>
                 {name}
               </AppText>
               <AppText variant="caption" color="textSecondary">
                 {getText('weights.percentage', { percentage })}
               </AppText>
             </View>
-            <WeightPicker
-              categoryName={name}
-              weight={weight}
-              onChange={(nextWeight) => onChangeWeight(id, nextWeight)}
-            />
+            <View style={!isStacked && styles.fill}>
+              <WeightPicker
+                categoryName={name}
+                weight={weight}
+                onChange={(nextWeight) => onChangeWeight(id, nextWeight)}
+              />
+            </View>
           </View>
         ))}
       </ScrollView>
@@ -66,5 +68,5 @@ const useStyles = createThemedStyles((colors) => ({
   },
   content: { paddingHorizontal: SCREEN_PADDING, paddingVertical: 6, gap: 4 },
   row: { flexDirection: 'row', alignItems: 'center', gap: COLUMN_GAP },
-  stackedName: { flex: 1 },
+  fill: { flex: 1 },
 }));

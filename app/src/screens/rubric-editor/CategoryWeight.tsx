@@ -19,6 +19,7 @@ export function CategoryWeight({ percentage, ...pickerProps }: CategoryWeightPro
     </AppText>
   );
 
+  // The picker does not shrink with small text.
   if (width < SINGLE_ROW_MIN_WIDTH * Math.max(fontScale, 1)) {
     return (
       <View style={styles.stack}>
@@ -36,7 +37,9 @@ export function CategoryWeight({ percentage, ...pickerProps }: CategoryWeightPro
   return (
     <View style={styles.row}>
       {label}
-      <WeightPicker {...pickerProps} />
+      <View style={styles.picker}>
+        <WeightPicker {...pickerProps} />
+      </View>
       <AppText aria-label={percentageText} variant="caption" color="textSecondary" style={styles.percentage}>
         {getText('weights.percentage', { percentage })}
       </AppText>
@@ -49,5 +52,6 @@ const styles = StyleSheet.create({
   captions: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between' },
   row: { flexDirection: 'row', alignItems: 'center', paddingLeft: 12 },
   label: { marginRight: 10 },
+  picker: { flex: 1 },
   percentage: { minWidth: MIN_TOUCH_SIZE, textAlign: 'center', fontVariant: ['tabular-nums'] },
 });

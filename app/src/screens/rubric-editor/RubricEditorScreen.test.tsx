@@ -5,7 +5,12 @@ import {
   buildRubric,
 } from '@rankshape/dev/testing/factories';
 import { advanceTime, readStoredRecords, renderApp } from '@rankshape/dev/testing/renderApp';
-import { mockFormScrollView, pressButton, selectWeight, setFieldText } from '@rankshape/dev/testing/rubricDriver';
+import {
+  mockFormScrollView,
+  pressButton,
+  selectWeight,
+  setFieldText,
+} from '@rankshape/dev/testing/rubricDriver';
 import { fireEvent, screen } from '@testing-library/react-native';
 import { TextInput } from 'react-native';
 

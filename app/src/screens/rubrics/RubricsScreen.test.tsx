@@ -21,7 +21,7 @@ test('the icon font has the icon of every starter', () => {
 test('a fresh install lists no user rubric and every starter, none of them as New', async () => {
   await renderRubrics();
 
-  expect(screen.getByText('No rubrics of your own yet')).toBeVisible();
+  expect(screen.getByText('No rubrics yet')).toBeVisible();
   for (const { name } of STARTERS) expect(screen.getByText(name)).toBeVisible();
   expect(screen.queryByText('New')).toBeNull();
 });
