@@ -107,12 +107,10 @@ function paginateAtChipSize(results: ExportResults, bodyHeight: number, chipSize
 
 /** Distributes the rated participants over pages of `bodyHeight` in rank order. */
 export function paginateTierList(results: ExportResults, bodyHeight: number): TierPage[] {
-  for (const chipSize of LARGE_CHIP_SIZES) {
-    const pages = paginateAtChipSize(results, bodyHeight, chipSize);
-    if (pages.length === 1) return pages;
-  }
+  const smallChipPages = paginateAtChipSize(results, bodyHeight, SMALL_CHIP_SIZE);
   // Trailing empty tiers get no page of their own.
-  return paginateAtChipSize(results, bodyHeight, SMALL_CHIP_SIZE).filter((page) =>
-    page.sections.some((section) => section.lines.length > 0),
-  );
+  if (smallChipPages.length > 1)
+    return smallChipPages.filter((page) => page.sections.some((section) => section.lines.length > 0));
+  const largeChipLayouts = LARGE_CHIP_SIZES.map((size) => paginateAtChipSize(results, bodyHeight, size));
+  return largeChipLayouts.find((pages) => pages.length === 1) ?? smallChipPages;
 }

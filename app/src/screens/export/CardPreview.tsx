@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { useWindowDimensions, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { CARD_FRAME } from '../../export/cardFrameLayout';
 import type { ExportCard } from '../../export/cards';
 import { describeCard } from '../../export/describeCard';
@@ -7,13 +8,16 @@ import { createThemedStyles, RADII, SCREEN_PADDING } from '../../theme';
 import { getText } from '../../translations/getText';
 import { CardImage } from './card/CardImage';
 
-/** Keeps the controls below the preview in view on a short screen. */
-const MAX_WINDOW_HEIGHT_FRACTION = 0.535;
+/** The header, the tabs, one row of controls and the footer, which stay in view on a short screen. */
+const RESERVED_HEIGHT = 280;
+/** In a split-screen window the content scrolls instead. */
+const MIN_HEIGHT = 260;
 
 export function CardPreview({ card }: { card: ExportCard }): ReactElement {
   const styles = useStyles();
   const window = useWindowDimensions();
-  const maxHeight = window.height * MAX_WINDOW_HEIGHT_FRACTION;
+  const insets = useSafeAreaInsets();
+  const maxHeight = Math.max(MIN_HEIGHT, window.height - insets.top - insets.bottom - RESERVED_HEIGHT);
   const width = Math.min(
     window.width - 2 * SCREEN_PADDING,
     (maxHeight * CARD_FRAME.width) / CARD_FRAME.height,

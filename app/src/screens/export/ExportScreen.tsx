@@ -63,7 +63,7 @@ export function ExportScreen({ navigation, route }: ScreenProps<'Export'>): Reac
             />
           )}
           {card && <CardHint card={card} cardCount={cards.length} />}
-          {results.entries.length > 0 && <CsvExportRow results={results} />}
+          {card && <CsvExportRow results={results} />}
         </ScrollView>
         <SaveErrorBanner status={status} onRetry={saveCards} />
         {card && (
