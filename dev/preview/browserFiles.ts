@@ -27,14 +27,30 @@ export const browserPhotoLibrary: PhotoLibrary = {
   saveImage: browserFiles.shareImage,
 };
 
+/** In a browser, `captureRef` paints whole CSS pixels only, and leaves a white edge at a fractional pixel ratio. */
+function getPaintedLength(lengthPx: number): number {
+  return Math.floor(Math.floor(lengthPx / window.devicePixelRatio) * window.devicePixelRatio);
+}
+
 export const browserImageCapture: ImageCapture = {
   async capturePng(view, { fileName, widthPx, heightPx }) {
     const image = new Image();
     image.src = await captureRef(view, { format: 'png', result: 'data-uri' });
     await image.decode();
-    // In a browser, captureRef rounds the view's size up to whole CSS pixels. The canvas crops the excess.
     const canvas = new OffscreenCanvas(widthPx, heightPx);
-    canvas.getContext('2d')?.drawImage(image, 0, 0);
+    canvas
+      .getContext('2d')
+      ?.drawImage(
+        image,
+        0,
+        0,
+        getPaintedLength(widthPx),
+        getPaintedLength(heightPx),
+        0,
+        0,
+        widthPx,
+        heightPx,
+      );
     const uri = URL.createObjectURL(await canvas.convertToBlob());
     imageFileNamesByUri.set(uri, fileName);
     return uri;
