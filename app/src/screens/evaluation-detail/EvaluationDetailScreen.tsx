@@ -77,7 +77,12 @@ export function EvaluationDetailScreen({ navigation, route }: ScreenProps<'Evalu
 
   return (
     <Screen header={header}>
-      {share && <ShareStatusBanner share={share} />}
+      {share && (
+        <ShareStatusBanner
+          share={share}
+          hasFooter={segment === 'participants' || segment === 'leaderboard'}
+        />
+      )}
       {segment === 'participants' && <ParticipantsSegment evaluation={evaluation} rubric={rubric} />}
       {segment === 'leaderboard' && <LeaderboardSegment evaluation={evaluation} rubric={rubric} />}
       {segment === 'tiers' && <TiersSegment evaluation={evaluation} rubric={rubric} />}

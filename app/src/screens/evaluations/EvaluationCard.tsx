@@ -9,8 +9,9 @@ import { IconTile } from '../../components/IconTile';
 import { Pill } from '../../components/Pill';
 import { MiniRadar } from '../../components/radar/MiniRadar';
 import { ScoreWithTier } from '../../components/ScoreWithTier';
-import { useIsCompactLayout } from '../../hooks/layoutHooks';
+import { useIsNarrowLayout } from '../../hooks/layoutHooks';
 import { ListRow } from '../../list-items/ListRow';
+import { RowBadges } from '../../list-items/RowBadges';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
 import { getVotingState, type VotingState } from '../../sharing/shareSelectors';
 import { useActiveShare } from '../../sharing/useActiveShare';
@@ -52,7 +53,7 @@ export const EvaluationCard = memo(function EvaluationCard({
   const navigation = useAppNavigation();
   const { evaluation, rubric } = useEvaluation(evaluationId);
   const share = useActiveShare(evaluationId);
-  const isCompact = useIsCompactLayout();
+  const isNarrow = useIsNarrowLayout();
   const votingState = share && getVotingState(share);
   const badge = votingState && <ShareBadge state={votingState} />;
   const { title, participants } = evaluation;
@@ -90,9 +91,9 @@ export const EvaluationCard = memo(function EvaluationCard({
               leading={<IconTile name={getRubricIcon(rubric)} />}
               title={title}
               subtitle={subtitle}
-              trailing={!isCompact && badge}
+              trailing={!isNarrow && badge}
             />
-            {isCompact && badge && <View style={styles.badgeRow}>{badge}</View>}
+            {isNarrow && badge && <RowBadges>{badge}</RowBadges>}
           </View>
           {leader ? (
             <ListRow
@@ -117,9 +118,4 @@ export const EvaluationCard = memo(function EvaluationCard({
   );
 });
 
-const styles = StyleSheet.create({
-  item: { paddingBottom: 12 },
-  hint: { padding: 14 },
-  // Beside the title, the badge would leave it too little width. The left padding aligns both.
-  badgeRow: { flexDirection: 'row', marginTop: -6, paddingLeft: 70, paddingBottom: 12 },
-});
+const styles = StyleSheet.create({ item: { paddingBottom: 12 }, hint: { padding: 14 } });

@@ -6,6 +6,7 @@ import { Pill } from '../../components/Pill';
 import { MiniRadar } from '../../components/radar/MiniRadar';
 import { Touchable } from '../../components/Touchable';
 import { ListRow } from '../../list-items/ListRow';
+import { RowBadges } from '../../list-items/RowBadges';
 import { formatTimestamp } from '../../sharing/sharingDescriptions';
 import type { EvaluationWithRubric } from '../../store/selectors';
 import { joinDetails, joinLabel } from '../../translations/descriptions';
@@ -51,25 +52,13 @@ export function VoterRow({ voter, evaluation, rubric, onPress }: VoterRowProps):
         trailing={<Icon name="chevron-right" />}
       />
       {(voter.isRepeated || voter.isExcluded) && (
-        <View style={styles.badges}>
+        <RowBadges>
           {repeatedLabel !== false && <Pill icon="account-multiple-outline" label={repeatedLabel} />}
           {excludedLabel !== false && <Pill variant="neutral" icon="eye-off-outline" label={excludedLabel} />}
-        </View>
+        </RowBadges>
       )}
     </Touchable>
   );
 }
 
-const styles = StyleSheet.create({
-  excludedChart: { opacity: 0.35 },
-  // The left padding aligns the badges with the row's text.
-  badges: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    gap: 6,
-    marginTop: -4,
-    paddingLeft: 70,
-    paddingRight: 14,
-    paddingBottom: 12,
-  },
-});
+const styles = StyleSheet.create({ excludedChart: { opacity: 0.35 } });

@@ -6,8 +6,11 @@ import { useReducedMotion } from 'react-native-reanimated';
 import { CardSegment } from '../../../components/Card';
 import { RankTransition } from '../../../components/RankTransition';
 import { VirtualList } from '../../../components/VirtualList';
+import { SCREEN_PADDING } from '../../../theme';
 import { GroupResultCard } from './GroupResultCard';
 import { GroupResultRow } from './GroupResultRow';
+
+const CARD_MARGIN = 12;
 
 export interface GroupListProps {
   /** In rank order. */
@@ -26,7 +29,8 @@ export function GroupRanking({ results, categories, header }: GroupListProps): R
 
   function selectParticipant(participantId: string): void {
     setSelectedId(participantId);
-    listRef.current?.scrollToOffset({ offset: headerHeight.current, animated: !isMotionReduced });
+    const offset = SCREEN_PADDING + headerHeight.current - CARD_MARGIN;
+    listRef.current?.scrollToOffset({ offset, animated: !isMotionReduced });
   }
 
   return (
@@ -70,4 +74,4 @@ export function GroupRanking({ results, categories, header }: GroupListProps): R
   );
 }
 
-const styles = StyleSheet.create({ header: { paddingBottom: 12 } });
+const styles = StyleSheet.create({ header: { paddingBottom: CARD_MARGIN } });

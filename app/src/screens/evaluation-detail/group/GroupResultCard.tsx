@@ -7,7 +7,7 @@ import { Icon } from '../../../components/Icon';
 import { useRadarLayout } from '../../../components/radar/useRadarLayout';
 import { ScoreWithTier } from '../../../components/ScoreWithTier';
 import { Touchable } from '../../../components/Touchable';
-import { useIsLargeText } from '../../../hooks/layoutHooks';
+import { useIsLargeText, useIsNarrowLayout } from '../../../hooks/layoutHooks';
 import { createThemedStyles, MIN_TOUCH_SIZE, SCREEN_PADDING } from '../../../theme';
 import { describePartialRating, formatCategoryName, joinDetails } from '../../../translations/descriptions';
 import { getText } from '../../../translations/getText';
@@ -36,6 +36,7 @@ export function GroupResultCard({
   const { participant, score, rank, isTied, ratedCategoryCount, categoryStatistics } = result;
   const styles = useStyles();
   const isLargeText = useIsLargeText();
+  const isNarrow = useIsNarrowLayout();
   const layout = useRadarLayout(categories, CHART_BOUNDS);
   const [isExpanded, setIsExpanded] = useState(isInitiallyExpanded || layout.isNumbered);
   return (
@@ -53,7 +54,7 @@ export function GroupResultCard({
             {participant.name}
           </AppText>
         </View>
-        {score !== null && <ScoreWithTier score={score} isLarge />}
+        {score !== null && <ScoreWithTier score={score} isLarge={isLargeText || !isNarrow} />}
       </View>
       <GroupRadar result={result} categories={categories} layout={layout} />
       <Touchable
@@ -83,7 +84,7 @@ export function GroupResultCard({
 }
 
 const useStyles = createThemedStyles((colors) => ({
-  heading: { gap: 8, padding: 14, paddingBottom: 4 },
+  heading: { gap: 8, padding: 14, paddingBottom: 8 },
   headingRow: { flexDirection: 'row', alignItems: 'center' },
   flexibleText: { flex: 1 },
   disclosure: {

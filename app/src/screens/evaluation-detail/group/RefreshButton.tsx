@@ -3,6 +3,7 @@ import { ActivityIndicator, View } from 'react-native';
 import { AppText } from '../../../components/AppText';
 import { Icon } from '../../../components/Icon';
 import { Touchable } from '../../../components/Touchable';
+import { useIsNarrowLayout } from '../../../hooks/layoutHooks';
 import { useAsyncAction } from '../../../hooks/useAsyncAction';
 import { useShowSnackbar } from '../../../modals/SnackbarHost';
 import { describeFailure } from '../../../sharing/sharingDescriptions';
@@ -13,14 +14,20 @@ import { getText } from '../../../translations/getText';
 export function RefreshButton({ sync }: { sync: VoteSync }): ReactElement {
   const styles = useStyles();
   const colors = useColors();
+  const isNarrow = useIsNarrowLayout();
   const showSnackbar = useShowSnackbar();
   const [refreshVotes, isRefreshing] = useAsyncAction(async () => {
     const outcome = await sync.refreshVotes();
     if (outcome !== 'ok') showSnackbar({ message: describeFailure(outcome) });
   });
   return (
-    <Touchable aria-busy={isRefreshing} onPress={() => refreshVotes()} style={styles.touchTarget}>
-      <View style={styles.button}>
+    <Touchable
+      aria-label={getText('group.refresh')}
+      aria-busy={isRefreshing}
+      onPress={() => refreshVotes()}
+      style={styles.touchTarget}
+    >
+      <View style={[styles.button, isNarrow && styles.roundButton]}>
         <View style={styles.icon}>
           {isRefreshing ? (
             <ActivityIndicator color={colors.accent} />
@@ -28,9 +35,11 @@ export function RefreshButton({ sync }: { sync: VoteSync }): ReactElement {
             <Icon name="refresh" size={18} color="accent" />
           )}
         </View>
-        <AppText variant="captionStrong" color="accent" maxFontSizeMultiplier={MAX_PINNED_FONT_SCALE}>
-          {getText('group.refresh')}
-        </AppText>
+        {!isNarrow && (
+          <AppText variant="captionStrong" color="accent" maxFontSizeMultiplier={MAX_PINNED_FONT_SCALE}>
+            {getText('group.refresh')}
+          </AppText>
+        )}
       </View>
     </Touchable>
   );
@@ -50,5 +59,6 @@ const useStyles = createThemedStyles((colors) => ({
     borderColor: colors.accentBorder,
     backgroundColor: colors.accentSurface,
   },
+  roundButton: { paddingLeft: 11, paddingRight: 11, paddingVertical: 11 },
   icon: { width: 20, height: 20, alignItems: 'center', justifyContent: 'center' },
 }));

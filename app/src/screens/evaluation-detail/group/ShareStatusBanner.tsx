@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import { Banner } from '../../../components/Banner';
+import { useIsNarrowLayout } from '../../../hooks/layoutHooks';
 import { useAsyncAction } from '../../../hooks/useAsyncAction';
 import { useShowSnackbar } from '../../../modals/SnackbarHost';
 import { deleteSharedCopy, updateSharedCopy } from '../../../sharing/shareActions';
@@ -11,17 +12,29 @@ import { useEvaluation, useRuntime } from '../../../store/hooks';
 import { SCREEN_PADDING } from '../../../theme';
 import { getText } from '../../../translations/getText';
 
+/** The window height, divided by the font scale, below which a banner and a footer would hide the list. */
+const MIN_HEIGHT_WITH_FOOTER = 400;
+
+interface ShareStatusBannerProps {
+  share: ActiveShare;
+  /** Whether the segment below has a pinned footer. */
+  hasFooter: boolean;
+}
+
 /** Offers to unlink a share that is gone, or to update one that differs from its evaluation. */
-export function ShareStatusBanner({ share }: { share: ActiveShare }): ReactElement | null {
+export function ShareStatusBanner({ share, hasFooter }: ShareStatusBannerProps): ReactElement | null {
   const { evaluationId } = share;
   const runtime = useRuntime();
   const source = useEvaluation(evaluationId);
+  const { height, fontScale } = useWindowDimensions();
+  const isNarrow = useIsNarrowLayout();
   const showSnackbar = useShowSnackbar();
   const [updateCopy, isUpdating] = useAsyncAction(async () => {
     const outcome = await updateSharedCopy(runtime, evaluationId);
     showSnackbar({ message: outcome === 'ok' ? getText('sharing.updated') : describeFailure(outcome) });
   });
 
+  if (hasFooter && height / fontScale < MIN_HEIGHT_WITH_FOOTER) return null;
   if (share.isGone) {
     return (
       <Banner
@@ -40,7 +53,11 @@ export function ShareStatusBanner({ share }: { share: ActiveShare }): ReactEleme
     <Banner
       icon="update"
       message={getText('sharing.outdated')}
-      action={{ label: getText('sharing.update'), onPress: updateCopy, isLoading: isUpdating }}
+      action={{
+        label: getText(isNarrow ? 'sharing.updateShort' : 'sharing.update'),
+        onPress: updateCopy,
+        isLoading: isUpdating,
+      }}
       style={styles.banner}
     />
   );
