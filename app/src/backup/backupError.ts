@@ -6,20 +6,19 @@ export type BackupErrorReason =
   | 'truncated'
   | 'newer-version'
   | 'invalid'
-  | 'invalid-record'
   | 'missing-rubric'
   | 'missing-shared-evaluation'
   | 'missing-voted-evaluation';
 
 export class BackupError extends Error {
   readonly reason: BackupErrorReason;
-  /** The name or title of the rejected record. Empty when `reason` concerns the whole file. */
-  readonly recordName: string;
+  /** The name of the rejected record, or else the path of the field. Empty when `reason` concerns the whole file. */
+  readonly subject: string;
 
-  constructor(reason: BackupErrorReason, options: ErrorOptions & { recordName?: string } = {}) {
+  constructor(reason: BackupErrorReason, options: ErrorOptions & { subject?: string } = {}) {
     super(`Backup file was rejected with reason "${reason}"`, options);
     this.name = 'BackupError';
     this.reason = reason;
-    this.recordName = options.recordName ?? '';
+    this.subject = options.subject ?? '';
   }
 }

@@ -12,10 +12,13 @@ function hasOneSharePerEvaluation(shares: ShareRecord[]): boolean {
   );
 }
 
-const uniqueIdsCheck = z.refine(hasUniqueIds, 'must have unique ids');
+const uniqueIdsCheck = z.refine<{ id: string }[]>(hasUniqueIds, 'must have unique ids');
 
 /** The fields that a backup of every version has. */
-export const backupHeaderSchema = z.object({ format: z.literal(BACKUP_FORMAT), schemaVersion: z.int() });
+export const backupHeaderSchema = z.object({
+  format: z.literal(BACKUP_FORMAT),
+  schemaVersion: z.optional(z.unknown()),
+});
 
 export const backupSchema = z.object({
   format: z.literal(BACKUP_FORMAT),

@@ -2,15 +2,17 @@ import { MAX_BACKUP_BYTES } from '@rankshape/core';
 import { PROPERTY_OPTIONS } from '@rankshape/dev/testing/arbitraries';
 import { buildBackup, buildPickedFile } from '@rankshape/dev/testing/backupFactories';
 import { buildEvaluation, buildRubric, TIMESTAMP } from '@rankshape/dev/testing/factories';
+import { loadOfflineRuntime } from '@rankshape/dev/testing/offlineRuntime';
 import { libraryArbitrary } from '@rankshape/dev/testing/recordArbitraries';
-import { buildActiveShare } from '@rankshape/dev/testing/sharingFactories';
+import { buildActiveShare, buildVoteCache } from '@rankshape/dev/testing/sharingFactories';
 import { createTestServices } from '@rankshape/dev/testing/testServices';
 import fc from 'fast-check';
+import { discardVotes } from '../sharing/voteCacheActions';
 import { commitChanges } from '../store/commitChanges';
 import { updateEvaluationText } from '../store/evaluationActions';
 import { loadRuntime } from '../store/runtime';
 import { createBackup, toBackupFile } from './createBackup';
-import { loadAllVoteCaches } from './loadAllVoteCaches';
+import { readAllRecords } from './readAllRecords';
 import { readBackup } from './readBackup';
 import { restoreBackup } from './restoreBackup';
 
@@ -19,17 +21,14 @@ const { shareSecret } = buildActiveShare();
 
 test('a backup restored on an empty phone reproduces every rubric, rating, note, share and cached vote', async () => {
   const property = fc.asyncProperty(libraryArbitrary, async (library) => {
-    const { content } = toBackupFile(await createBackup(await loadRuntime(createTestServices(library))));
-    const services = createTestServices();
-    // Offline, so that queued deletions stay queued.
-    services.connectivity.setOnline(false);
+    const { backup } = await createBackup(await loadOfflineRuntime(library));
+    const emptyRuntime = await loadOfflineRuntime();
 
-    await restoreBackup(await loadRuntime(services), await readBackup(buildPickedFile(content)));
+    await restoreBackup(emptyRuntime, await readBackup(buildPickedFile(toBackupFile(backup).content)));
 
-    const restartedRuntime = await loadRuntime(services);
-    await loadAllVoteCaches(restartedRuntime);
+    const storedRecords = await readAllRecords(await loadRuntime(emptyRuntime.services));
     for (const [collection, expectedRecords] of Object.entries(library))
-      expect(Object.values(restartedRuntime.store.getState()[collection])).toEqual(expectedRecords);
+      expect(Object.values(storedRecords[collection])).toEqual(expectedRecords);
   });
   await fc.assert(property, PROPERTY_OPTIONS);
 });
@@ -39,14 +38,14 @@ test('includes a change whose write failed', async () => {
   runtime.services.storage.remainingWriteCount = 0;
   updateEvaluationText(runtime, 'e1', { title: 'Unsaved', note: '' });
 
-  expect((await createBackup(runtime)).evaluations).toMatchObject([{ title: 'Unsaved' }]);
+  expect((await createBackup(runtime)).backup.evaluations).toMatchObject([{ title: 'Unsaved' }]);
 });
 
 test('keeps the secret of an unreadable evaluation as a detached share', async () => {
   const services = createTestServices({ ...RECORDS, shares: [buildActiveShare()] });
   services.storage.values.set('evaluations/e1', '{');
 
-  const backup = await createBackup(await loadRuntime(services));
+  const { backup } = await createBackup(await loadRuntime(services));
 
   expect(backup).toMatchObject({ evaluations: [], shares: [{ status: 'detached', shareSecret }] });
 });
@@ -56,17 +55,23 @@ test('detaches a pending share, which another phone would delete at launch', asy
   const record = { id: 's1', shareSecret, status: 'pending', evaluationId: 'e1', lastRequestAt: TIMESTAMP };
   commitChanges(runtime, [{ collection: 'shares', record }]);
 
-  expect((await createBackup(runtime)).shares).toEqual([{ id: 's1', shareSecret, status: 'detached' }]);
+  expect((await createBackup(runtime)).backup.shares).toEqual([
+    { id: 's1', shareSecret, status: 'detached' },
+  ]);
 });
 
-test('reports an unreadable vote cache that it leaves out', async () => {
-  const services = createTestServices(RECORDS);
-  services.storage.values.set('voteCaches/e1', '{');
-  const runtime = await loadRuntime(services);
+test('counts an unreadable vote cache as omitted', async () => {
+  const runtime = await loadOfflineRuntime(RECORDS, { 'voteCaches/e1': '{' });
 
-  await createBackup(runtime);
+  expect((await createBackup(runtime)).omittedCount).toBe(1);
+});
 
-  expect(runtime.store.getState().unreadableRecords).toMatchObject([{ collection: 'voteCaches', id: 'e1' }]);
+test('leaves out discarded votes whose removal from storage failed', async () => {
+  const runtime = await loadOfflineRuntime({ ...RECORDS, voteCaches: [buildVoteCache()] });
+  runtime.services.storage.remainingWriteCount = 0;
+  discardVotes(runtime, 'e1');
+
+  expect((await createBackup(runtime)).backup.voteCaches).toEqual([]);
 });
 
 test('names the file after the local date', () => {

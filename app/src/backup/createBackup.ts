@@ -5,14 +5,19 @@ import type { Runtime } from '../store/runtime';
 import { getCurrentTimestamp } from '../store/timestamps';
 import { BackupError } from './backupError';
 import { BACKUP_FORMAT, type Backup } from './backupFormat';
-import { loadAllVoteCaches } from './loadAllVoteCaches';
+import { readAllRecords } from './readAllRecords';
 import { toUnlinkedShare } from './toUnlinkedShare';
 
-/** Copies from the store, so the result has changes whose write failed, and lacks `unreadableRecords`. */
-export async function createBackup(runtime: Runtime): Promise<Backup> {
-  await loadAllVoteCaches(runtime);
-  const { rubrics, evaluations, shares, voteCaches } = runtime.store.getState();
-  return {
+export interface CreatedBackup {
+  backup: Backup;
+  /** The number of unreadable records, which `backup` lacks. */
+  omittedCount: number;
+}
+
+/** Copies from the store, so the backup includes changes whose write failed. */
+export async function createBackup(runtime: Runtime): Promise<CreatedBackup> {
+  const { rubrics, evaluations, shares, voteCaches, unreadableRecords } = await readAllRecords(runtime);
+  const backup: Backup = {
     // `format` is first, so that a truncated file is still recognized.
     format: BACKUP_FORMAT,
     schemaVersion: SCHEMA_VERSION,
@@ -22,8 +27,9 @@ export async function createBackup(runtime: Runtime): Promise<Backup> {
     shares: Object.values(shares).map((share) =>
       share.status === 'active' && evaluations[share.evaluationId] ? share : toUnlinkedShare(share),
     ),
-    voteCaches: Object.values(voteCaches).filter(({ id }) => evaluations[id]),
+    voteCaches: Object.keys(evaluations).flatMap((id) => voteCaches[id] ?? []),
   };
+  return { backup, omittedCount: unreadableRecords.length };
 }
 
 /** Returns the date of `timestamp` in the local time zone, as YYYY-MM-DD. */

@@ -3,6 +3,7 @@ import { buildEvaluation, buildRubric } from '@rankshape/dev/testing/factories';
 import { loadOfflineRuntime } from '@rankshape/dev/testing/offlineRuntime';
 import { buildActiveShare, buildVoteCache } from '@rankshape/dev/testing/sharingFactories';
 import { toDeletingShare } from '../sharing/deletionQueue';
+import { readAllRecords } from './readAllRecords';
 import { restoreBackup } from './restoreBackup';
 
 const SHARE = buildActiveShare();
@@ -15,7 +16,7 @@ const BACKUP = buildBackup({ shares: [SHARE], voteCaches: [buildVoteCache()] });
 async function getRestoredState(localRecords, { backup = BACKUP, rawValues } = {}) {
   const runtime = await loadOfflineRuntime(localRecords, rawValues);
   await restoreBackup(runtime, backup);
-  return runtime.store.getState();
+  return readAllRecords(runtime);
 }
 
 test('the link stays with the local evaluation when the one in the backup is added as a copy', async () => {

@@ -55,8 +55,8 @@ test('names an evaluation with a rating out of range', async () => {
   const evaluations = [buildEvaluation({ participants: buildParticipants({ Alpha: [11] }) })];
 
   await expect(readWithOverrides({ evaluations })).rejects.toMatchObject({
-    reason: 'invalid-record',
-    recordName: 'Lunch spots',
+    reason: 'invalid',
+    subject: 'Lunch spots',
   });
 });
 
@@ -64,22 +64,22 @@ test('names a rubric without categories', async () => {
   const rubrics = [buildRubric({ categories: [] })];
 
   await expect(readWithOverrides({ rubrics })).rejects.toMatchObject({
-    reason: 'invalid-record',
-    recordName: 'Cafés',
+    reason: 'invalid',
+    subject: 'Cafés',
   });
 });
 
 test('names an evaluation whose rubric is missing', async () => {
   await expect(readWithOverrides({ rubrics: [] })).rejects.toMatchObject({
     reason: 'missing-rubric',
-    recordName: 'Lunch spots',
+    subject: 'Lunch spots',
   });
 });
 
 test('names a share whose evaluation is missing', async () => {
   await expect(readWithOverrides({ evaluations: [], shares: [buildActiveShare()] })).rejects.toMatchObject({
     reason: 'missing-shared-evaluation',
-    recordName: 'Lunch spots',
+    subject: 'Lunch spots',
   });
 });
 
@@ -90,9 +90,14 @@ test('rejects a vote cache whose evaluation is missing', async () => {
 });
 
 test.each([
-  ['a missing collection', { shares: undefined }],
-  ['two evaluations with one id', { evaluations: [buildEvaluation(), buildEvaluation({ title: 'Other' })] }],
-  ['two active shares of one evaluation', { shares: [buildActiveShare(), buildActiveShare({ id: 's2' })] }],
-])('rejects %s as invalid', async (_, overrides) => {
-  await expect(readWithOverrides(overrides)).rejects.toMatchObject({ reason: 'invalid' });
+  ['a missing collection', 'shares', undefined],
+  ['a version that is not a number', 'schemaVersion', '1'],
+  ['a timestamp that is not in UTC', 'createdAt', '2027-01-01T12:00:00+05:30'],
+  ['two evaluations with one id', 'evaluations', [buildEvaluation(), buildEvaluation({ title: 'Other' })]],
+  ['two active shares of one evaluation', 'shares', [buildActiveShare(), buildActiveShare({ id: 's2' })]],
+])('rejects %s and names the field %s', async (_, field, value) => {
+  await expect(readWithOverrides({ [field]: value })).rejects.toMatchObject({
+    reason: 'invalid',
+    subject: field,
+  });
 });

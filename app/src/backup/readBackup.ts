@@ -20,7 +20,7 @@ function parseJson(text: string): unknown {
 }
 
 /** Returns the name or title of the record of `value` that `issuePath` points into, if it has a valid one. */
-function findRecordName(value: unknown, issuePath: PropertyKey[] = []): string | undefined {
+function findRecordName(value: unknown, issuePath: PropertyKey[]): string | undefined {
   const [collection, index] = issuePath;
   if (collection === undefined || typeof index !== 'number') return undefined;
   // A numeric path segment implies that `value[collection]` is an array.
@@ -32,23 +32,24 @@ function findRecordName(value: unknown, issuePath: PropertyKey[] = []): string |
 function validateBackup(value: unknown): Backup {
   const header = backupHeaderSchema.safeParse(value);
   if (!header.success) throw new BackupError('foreign', { cause: header.error });
-  if (header.data.schemaVersion > SCHEMA_VERSION) throw new BackupError('newer-version');
+  if (Number(header.data.schemaVersion) > SCHEMA_VERSION) throw new BackupError('newer-version');
 
   const result = backupSchema.safeParse(value);
   if (result.success) return result.data;
-  const recordName = findRecordName(value, result.error.issues[0]?.path);
-  throw new BackupError(recordName ? 'invalid-record' : 'invalid', { recordName, cause: result.error });
+  const issuePath = result.error.issues[0]?.path ?? [];
+  const subject = findRecordName(value, issuePath) ?? issuePath.join('.');
+  throw new BackupError('invalid', { subject, cause: result.error });
 }
 
 function checkReferences({ rubrics, evaluations, shares, voteCaches }: Backup): void {
   const rubricIds = new Set(rubrics.map((rubric) => rubric.id));
   const evaluationIds = new Set(evaluations.map((evaluation) => evaluation.id));
   for (const { rubricId, title } of evaluations) {
-    if (!rubricIds.has(rubricId)) throw new BackupError('missing-rubric', { recordName: title });
+    if (!rubricIds.has(rubricId)) throw new BackupError('missing-rubric', { subject: title });
   }
   for (const share of shares) {
     if (share.status === 'active' && !evaluationIds.has(share.evaluationId))
-      throw new BackupError('missing-shared-evaluation', { recordName: share.sharedPayload.title });
+      throw new BackupError('missing-shared-evaluation', { subject: share.sharedPayload.title });
   }
   if (voteCaches.some(({ id }) => !evaluationIds.has(id))) throw new BackupError('missing-voted-evaluation');
 }

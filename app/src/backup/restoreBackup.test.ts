@@ -199,7 +199,7 @@ describe.each([0, 1, 2, 3, 4, 5, 6])('after a crash that follows write %i of 7',
 
     await restoreBackup(runtime, SHARED_BACKUP);
 
-    expect(await createBackup(runtime)).toMatchObject({
+    expect((await createBackup(runtime)).backup).toMatchObject({
       rubrics: [{ name: 'Cafés' }, { name: 'Cafés (restored)' }],
       evaluations: [{ title: 'Lunch spots' }, { title: 'Lunch spots (restored)' }, { title: 'Dinner' }],
       shares: [{ status: 'detached' }, { status: 'active' }],

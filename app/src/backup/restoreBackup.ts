@@ -1,13 +1,12 @@
 import { processDeletionQueue } from '../sharing/deletionQueue';
-import type { LoadedRecords } from '../storage/loadRecords';
-import { readRecord, type RecordChange, type UnreadableRecord } from '../storage/records';
+import type { RecordChange } from '../storage/records';
 import { commitChanges } from '../store/commitChanges';
 import type { Runtime } from '../store/runtime';
 import type { Backup } from './backupFormat';
-import { loadAllVoteCaches } from './loadAllVoteCaches';
 import type { MatchOutcome } from './matchRecords';
 import { mergeEvaluations, mergeRubrics, type MergedRecord } from './mergeRecords';
 import { getAddedShares, getAddedVoteCaches } from './mergeSharing';
+import { readAllRecords } from './readAllRecords';
 
 export interface RestorePlan {
   /** In write order: a record follows the one that it refers to. No change uses a key that exists. */
@@ -16,28 +15,16 @@ export interface RestorePlan {
   evaluationOutcomes: MatchOutcome[];
 }
 
-/** Returns every local record that `backup` could collide with. */
-async function loadLocalRecords(runtime: Runtime, backup: Backup): Promise<LoadedRecords> {
-  // The store never loads, and so never reports, a vote cache whose evaluation is absent.
-  const unreadableCaches: UnreadableRecord[] = [];
-  for (const { id } of backup.voteCaches) {
-    if (runtime.store.getState().evaluations[id]) continue;
-    const { status } = await readRecord(runtime.services.storage, 'voteCaches', id);
-    if (status !== 'valid' && status !== 'missing')
-      unreadableCaches.push({ collection: 'voteCaches', id, reason: status });
-  }
-  await loadAllVoteCaches(runtime);
-  const state = runtime.store.getState();
-  return { ...state, unreadableRecords: [...state.unreadableRecords, ...unreadableCaches] };
-}
-
 function getAbsentRecords<RecordType>(mergedRecords: MergedRecord<RecordType>[]): RecordType[] {
   return mergedRecords.filter(({ outcome }) => outcome !== 'present').map(({ record }) => record);
 }
 
 /** Computes what restoring `backup` would add. Writes nothing. */
 export async function planRestore(runtime: Runtime, backup: Backup): Promise<RestorePlan> {
-  const local = await loadLocalRecords(runtime, backup);
+  const local = await readAllRecords(
+    runtime,
+    backup.voteCaches.map(({ id }) => id),
+  );
   const input = { local, backup, createId: runtime.services.random.createId };
   const rubrics = mergeRubrics(input);
   const evaluations = mergeEvaluations(input, rubrics);
