@@ -1,5 +1,5 @@
 import type { Page } from '@playwright/test';
-import { pressButton } from '../support/appPage';
+import { pressButton, selectTab } from '../support/appPage';
 import { defineScreenshot } from '../support/screenshots';
 
 function pressButtons(...names: (string | RegExp)[]) {
@@ -51,6 +51,7 @@ for (const state of [
 ]) {
   defineScreenshot(`group-${state}`, `group-${state}`);
 }
+defineScreenshot('share-outdated', 'group-outdated', (page) => selectTab(page, 'Participants'));
 defineScreenshot('group-unreachable', 'group-unreachable', pressButtons('Refresh'));
 defineScreenshot('group-selected', 'group', pressButtons(/^Rank 2,/));
 defineScreenshot('group-longest-rows', 'group-longest', async (page) => {

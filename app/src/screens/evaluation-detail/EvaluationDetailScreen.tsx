@@ -77,12 +77,7 @@ export function EvaluationDetailScreen({ navigation, route }: ScreenProps<'Evalu
 
   return (
     <Screen header={header}>
-      {share && (
-        <ShareStatusBanner
-          share={share}
-          hasFooter={segment === 'participants' || segment === 'leaderboard'}
-        />
-      )}
+      {share && segment !== 'group' && <ShareStatusBanner share={share} isPinned />}
       {segment === 'participants' && <ParticipantsSegment evaluation={evaluation} rubric={rubric} />}
       {segment === 'leaderboard' && <LeaderboardSegment evaluation={evaluation} rubric={rubric} />}
       {segment === 'tiers' && <TiersSegment evaluation={evaluation} rubric={rubric} />}

@@ -34,7 +34,7 @@ export function VoterSheet({ voter, evaluation, rubric, onDismiss }: VoterSheetP
           onPress={() => setVoteExcluded(runtime, evaluation.id, id, !isExcluded)}
         />
       </Card>
-      <Section title={getText('voters.scores')} caption={formatTimestamp(submittedAt)}>
+      <Section title={joinDetails(getText('voters.scores'), formatTimestamp(submittedAt))}>
         <CardGroup>
           {entries.map(({ participant, rank, score, isTied, ratedCategoryCount }) => (
             <ListRow

@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { View, type DimensionValue } from 'react-native';
 import { AppText } from '../../../components/AppText';
 import { SeriesMarker } from '../../../components/radar/SeriesMarker';
+import { useIsLargeText } from '../../../hooks/layoutHooks';
 import { createThemedStyles, MAX_PINNED_FONT_SCALE } from '../../../theme';
 import { joinLabel } from '../../../translations/descriptions';
 import { getText } from '../../../translations/getText';
@@ -21,6 +22,7 @@ function toPercentage(rating: number): DimensionValue {
 /** One category's mean and range, drawn on a track from 0 to 10 beside the owner's rating. */
 export function CategoryRangeRow({ name, statistics, ownerRating }: CategoryRangeRowProps): ReactElement {
   const styles = useStyles();
+  const isLargeText = useIsLargeText();
   const mean = formatScore(statistics?.mean ?? null);
   const range = statistics
     ? getText('group.range', { min: formatScore(statistics.min), max: formatScore(statistics.max) })
@@ -33,7 +35,7 @@ export function CategoryRangeRow({ name, statistics, ownerRating }: CategoryRang
       style={styles.row}
     >
       <View style={styles.textRow}>
-        <AppText variant="captionStrong" style={styles.name}>
+        <AppText variant="captionStrong" style={isLargeText ? styles.fullWidthName : styles.name}>
           {name}
         </AppText>
         <AppText variant="caption" color="textSecondary" maxFontSizeMultiplier={MAX_PINNED_FONT_SCALE}>
@@ -69,8 +71,15 @@ export function CategoryRangeRow({ name, statistics, ownerRating }: CategoryRang
 
 const useStyles = createThemedStyles((colors) => ({
   row: { gap: 4 },
-  textRow: { flexDirection: 'row', alignItems: 'center', gap: 8 },
+  textRow: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    columnGap: 8,
+  },
   name: { flex: 1 },
+  fullWidthName: { width: '100%' },
   mean: { minWidth: 32, textAlign: 'right', fontVariant: ['tabular-nums'] },
   track: { height: 6, borderRadius: 3, backgroundColor: colors.border },
   range: {

@@ -16,6 +16,7 @@ import { useRuntime } from '../../../store/hooks';
 import { MAX_PINNED_FONT_SCALE } from '../../../theme';
 import { getText } from '../../../translations/getText';
 import { RefreshButton } from './RefreshButton';
+import { ShareStatusBanner } from './ShareStatusBanner';
 import { SyncLine } from './SyncLine';
 
 /** The vote count, which opens the voter list, and the sync state. */
@@ -27,6 +28,7 @@ export function GroupHeader({ evaluationId, sync }: { evaluationId: string; sync
   const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
   return (
     <View style={styles.header}>
+      {share && <ShareStatusBanner share={share} />}
       {unreadableReason && (
         <Banner
           icon="alert-outline"

@@ -124,6 +124,14 @@ describe('updates', () => {
     expect(voting.requestNames).toEqual([]);
   });
 
+  test('an edit offers Update shared copy on the other segments too', async () => {
+    await renderWithParticipants({ Alpha: [], Gamma: [] });
+
+    await userEvent.press(screen.getByRole('tab', { name: 'Participants' }));
+
+    expect(screen.getByRole('button', { name: 'Update shared copy' })).toBeVisible();
+  });
+
   test('Update shared copy uploads an edit and removes its banner', async () => {
     const { voting } = await renderWithParticipants({ Alpha: [], Beta: [], Gamma: [] });
 

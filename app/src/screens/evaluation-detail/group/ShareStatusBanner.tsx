@@ -12,17 +12,17 @@ import { useEvaluation, useRuntime } from '../../../store/hooks';
 import { SCREEN_PADDING } from '../../../theme';
 import { getText } from '../../../translations/getText';
 
-/** The window height, divided by the font scale, below which a banner and a footer would hide the list. */
-const MIN_HEIGHT_WITH_FOOTER = 400;
+/** The window height, divided by the font scale, below which a pinned banner would hide the list. */
+const MIN_PINNED_HEIGHT = 400;
 
 interface ShareStatusBannerProps {
   share: ActiveShare;
-  /** Whether the segment below has a pinned footer. */
-  hasFooter: boolean;
+  /** Whether it sits between the header and a list, instead of scrolling with the list. */
+  isPinned?: boolean;
 }
 
 /** Offers to unlink a share that is gone, or to update one that differs from its evaluation. */
-export function ShareStatusBanner({ share, hasFooter }: ShareStatusBannerProps): ReactElement | null {
+export function ShareStatusBanner({ share, isPinned = false }: ShareStatusBannerProps): ReactElement | null {
   const { evaluationId } = share;
   const runtime = useRuntime();
   const source = useEvaluation(evaluationId);
@@ -34,7 +34,7 @@ export function ShareStatusBanner({ share, hasFooter }: ShareStatusBannerProps):
     showSnackbar({ message: outcome === 'ok' ? getText('sharing.updated') : describeFailure(outcome) });
   });
 
-  if (hasFooter && height / fontScale < MIN_HEIGHT_WITH_FOOTER) return null;
+  if (isPinned && height / fontScale < MIN_PINNED_HEIGHT) return null;
   if (share.isGone) {
     return (
       <Banner
@@ -44,7 +44,7 @@ export function ShareStatusBanner({ share, hasFooter }: ShareStatusBannerProps):
           label: getText('sharing.unlink'),
           onPress: () => void deleteSharedCopy(runtime, evaluationId, { shouldKeepVotes: true }),
         }}
-        style={styles.banner}
+        style={isPinned && styles.pinned}
       />
     );
   }
@@ -58,9 +58,9 @@ export function ShareStatusBanner({ share, hasFooter }: ShareStatusBannerProps):
         onPress: updateCopy,
         isLoading: isUpdating,
       }}
-      style={styles.banner}
+      style={isPinned && styles.pinned}
     />
   );
 }
 
-const styles = StyleSheet.create({ banner: { marginHorizontal: SCREEN_PADDING, marginTop: 12 } });
+const styles = StyleSheet.create({ pinned: { marginHorizontal: SCREEN_PADDING, marginTop: 12 } });

@@ -27,7 +27,7 @@ export function SyncLine(props: SyncLineProps): ReactElement {
   const { share, cache, lastOutcome } = props;
   const state = getSyncState(props);
   const syncTime =
-    lastOutcome === 'ok'
+    share && lastOutcome === 'ok'
       ? getText('group.syncedNow')
       : describeSyncTime(share?.lastSyncedAt ?? cache?.syncedAt);
   return (
