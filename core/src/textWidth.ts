@@ -1,8 +1,9 @@
 /** Returns an upper estimate of the advance width of `character` in Inter SemiBold, in em. */
 function estimateCharacterWidth(character: string): number {
-  if (" iljI.,:;'’".includes(character)) return 0.3;
-  if ('ftr!|()[]/'.includes(character)) return 0.41;
-  if ('mwMW@%—…'.includes(character)) return 1.02;
+  if (' iljI'.includes(character)) return 0.3;
+  if ("ftr!|()[]/.,:;'’".includes(character)) return 0.41;
+  if ('mwMW@%—―…©¼½¾ÆæŒœĲŴŵΉΌΎΏΜΦΨЋМШЩЫщљњ'.includes(character)) return 1.02;
+  if ('ЖЮЉЊ'.includes(character)) return 1.13;
   if (character >= 'a' && character <= 'z') return 0.62;
   const codePoint = character.codePointAt(0) ?? 0;
   if (codePoint < 0x41) return 0.67; // Digits and punctuation
