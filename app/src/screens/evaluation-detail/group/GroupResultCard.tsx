@@ -93,6 +93,7 @@ const useStyles = createThemedStyles((colors) => ({
     minHeight: MIN_TOUCH_SIZE,
     paddingLeft: 14,
     paddingRight: 10,
+    paddingVertical: 8,
     borderTopWidth: 1,
     borderTopColor: colors.border,
   },
