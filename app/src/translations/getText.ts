@@ -1,12 +1,5 @@
 import { I18n } from 'i18n-js';
-import base from './en.json';
-import exportText from './export.json';
-import listsText from './lists.json';
-import rubricsText from './rubrics.json';
-import settingsText from './settings.json';
-import sharingText from './sharing.json';
-
-const en = { ...base, ...rubricsText, ...listsText, ...sharingText, ...exportText, ...settingsText };
+import en from './en.json';
 
 /** The dot-separated paths of the strings and plural groups in `Tree`. */
 type KeyPath<Tree> = {
