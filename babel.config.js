@@ -1,2 +1,5 @@
-// Jest reads this file. Metro applies the same preset by default.
-module.exports = { presets: ['babel-preset-expo'] };
+module.exports = {
+  presets: ['babel-preset-expo'],
+  // Limits a production bundle to the Paper components that it imports.
+  env: { production: { plugins: ['react-native-paper/babel'] } },
+};
