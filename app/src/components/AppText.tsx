@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, Text, type TextProps } from 'react-native';
-import { TYPOGRAPHY, useColors, type ColorName } from '../theme';
+import { createThemedStyles, TYPOGRAPHY, type ColorName } from '../theme';
 
 export interface AppTextProps extends TextProps {
   variant?: keyof typeof TYPOGRAPHY;
@@ -13,9 +13,13 @@ export function AppText({
   style,
   ...textProps
 }: AppTextProps): ReactElement {
-  const colors = useColors();
-  return <Text {...textProps} style={[styles.base, styles[variant], { color: colors[color] }, style]} />;
+  const colorStyles = useColorStyles();
+  return <Text {...textProps} style={[styles.base, styles[variant], colorStyles[color], style]} />;
 }
+
+const useColorStyles = createThemedStyles((colors) =>
+  Object.fromEntries(Object.entries(colors).map(([colorName, color]) => [colorName, { color }])),
+);
 
 const styles = StyleSheet.create({
   ...TYPOGRAPHY,

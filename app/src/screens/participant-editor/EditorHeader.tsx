@@ -1,4 +1,4 @@
-import type { Category, Participant, RadarLayout } from '@rankshape/core';
+import type { Category, Participant, RadarLayout, Ratings } from '@rankshape/core';
 import { useMemo, type ReactElement, type Ref } from 'react';
 import { StyleSheet, View, type TextInput } from 'react-native';
 import { GradientHeader } from '../../components/GradientHeader';
@@ -16,6 +16,7 @@ interface EditorHeaderProps {
   categories: Category[];
   /** The stored participants, which include the draft once it is saved. */
   participants: Participant[];
+  savedRatings: Ratings;
   /** Null collapses the chart to a small one beside the score. */
   chartLayout: RadarLayout | null;
   isSubmitted: boolean;
@@ -26,6 +27,7 @@ export function EditorHeader({
   draft,
   categories,
   participants,
+  savedRatings,
   chartLayout,
   isSubmitted,
   nameInputRef,
@@ -35,7 +37,6 @@ export function EditorHeader({
     () => participants.filter(({ id }) => id !== participantId),
     [participants, participantId],
   );
-  const storedRatings = participants.find(({ id }) => id === participantId)?.ratings ?? {};
 
   const score = <LiveScore draft={draft} categories={categories} />;
   const rank = <LiveRank draft={draft} categories={categories} otherParticipants={otherParticipants} />;
@@ -43,7 +44,7 @@ export function EditorHeader({
     <View
       accessible
       role="img"
-      aria-label={getText('radar.label', { description: describeRatings(categories, storedRatings) })}
+      aria-label={getText('radar.label', { description: describeRatings(categories, savedRatings) })}
     >
       <LiveRadar draft={draft} categories={categories} layout={chartLayout} />
     </View>

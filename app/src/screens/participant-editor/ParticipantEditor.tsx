@@ -1,3 +1,4 @@
+import { getRating } from '@rankshape/core';
 import { useRef, useState, type ReactElement } from 'react';
 import type { TextInput } from 'react-native';
 import { useStore } from 'zustand';
@@ -32,6 +33,7 @@ export function ParticipantEditor({
   const { evaluation, rubric } = useEvaluation(evaluationId);
   const { participants } = evaluation;
   const { categories } = rubric;
+  const savedRatings = participants.find(({ id }) => id === participantId)?.ratings ?? {};
   const draft = useParticipantDraft(evaluationId, participantId, categories);
   const unsavedInput = useStore(draft.store, (participant) => findUnsavedInput(participant, draft.isNew));
   const leaveGuard = useLeaveGuard(unsavedInput !== null);
@@ -77,6 +79,7 @@ export function ParticipantEditor({
           draft={draft}
           categories={categories}
           participants={participants}
+          savedRatings={savedRatings}
           chartLayout={chartLayout}
           isSubmitted={isSubmitted}
           nameInputRef={nameInputRef}
@@ -92,6 +95,7 @@ export function ParticipantEditor({
                 draft={draft}
                 category={category}
                 categoryIndex={categoryIndex}
+                savedRating={getRating(savedRatings, category.id)}
                 isNumbered={chartLayout?.isNumbered ?? false}
               />
             ))}

@@ -27,6 +27,7 @@ interface RatingRowProps {
   category: Category;
   categoryIndex: number;
   isNumbered: boolean;
+  savedRating: number | null;
 }
 
 export const RatingRow = memo(function RatingRow({
@@ -34,6 +35,7 @@ export const RatingRow = memo(function RatingRow({
   category,
   categoryIndex,
   isNumbered,
+  savedRating,
 }: RatingRowProps): ReactElement {
   const isRated = useStore(draft.store, ({ ratings }) => getRating(ratings, category.id) !== null);
   const previousRating = useRef(0);
@@ -74,7 +76,7 @@ export const RatingRow = memo(function RatingRow({
           <RatingValue draft={draft} categoryId={category.id} />
         </View>
       </View>
-      <RatingSlider draft={draft} category={category} />
+      <RatingSlider draft={draft} category={category} savedRating={savedRating} isRated={isRated} />
     </View>
   );
 });

@@ -1,8 +1,7 @@
-import { getRating, MAX_RATING, RATING_STEP, type Category } from '@rankshape/core';
+import { MAX_RATING, RATING_STEP, type Category } from '@rankshape/core';
 import Slider from '@react-native-community/slider';
 import { useRef, type ReactElement } from 'react';
 import { Keyboard, StyleSheet, View, type AccessibilityActionEvent } from 'react-native';
-import { useStore } from 'zustand';
 import { MIN_TOUCH_SIZE, useColors } from '../../theme';
 import { describeRating } from '../../translations/descriptions';
 import type { ParticipantDraft } from './participantDraft';
@@ -10,15 +9,16 @@ import type { ParticipantDraft } from './participantDraft';
 const ACCESSIBILITY_ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
 const THUMB_SIZE = 26;
 
-export function RatingSlider({
-  draft,
-  category,
-}: {
+interface RatingSliderProps {
   draft: ParticipantDraft;
   category: Category;
-}): ReactElement {
+  /** It does not follow a drag, during which the native slider moves its own thumb. */
+  savedRating: number | null;
+  isRated: boolean;
+}
+
+export function RatingSlider({ draft, category, savedRating, isRated }: RatingSliderProps): ReactElement {
   const colors = useColors();
-  const rating = useStore(draft.store, ({ ratings }) => getRating(ratings, category.id));
   const isSliding = useRef(false);
 
   function changeRating(value: number): void {
@@ -37,7 +37,7 @@ export function RatingSlider({
 
   function handleAccessibilityAction({ nativeEvent }: AccessibilityActionEvent): void {
     const step = nativeEvent.actionName === 'increment' ? RATING_STEP : -RATING_STEP;
-    changeRating(Math.min(MAX_RATING, Math.max(0, (rating ?? 0) + step)));
+    changeRating(Math.min(MAX_RATING, Math.max(0, (savedRating ?? 0) + step)));
   }
 
   // The wrapper is the accessible element, because the native slider announces percentages and has no unrated
@@ -47,13 +47,13 @@ export function RatingSlider({
       accessible
       accessibilityRole="adjustable"
       aria-label={category.name}
-      aria-valuetext={describeRating(rating)}
+      aria-valuetext={describeRating(savedRating)}
       accessibilityActions={ACCESSIBILITY_ACTIONS}
       onAccessibilityAction={handleAccessibilityAction}
     >
       <View aria-hidden>
         <Slider
-          value={rating ?? 0}
+          value={savedRating ?? 0}
           maximumValue={MAX_RATING}
           step={RATING_STEP}
           tapToSeek
@@ -64,7 +64,7 @@ export function RatingSlider({
           onSlidingComplete={handleSlidingComplete}
           minimumTrackTintColor={colors.accent}
           maximumTrackTintColor={colors.border}
-          thumbTintColor={rating === null ? colors.controlBorder : colors.accent}
+          thumbTintColor={isRated ? colors.accent : colors.controlBorder}
           thumbSize={THUMB_SIZE}
           style={styles.slider}
         />
