@@ -1,8 +1,11 @@
 import type { ReactElement } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { MAX_PINNED_FONT_SCALE, MIN_TOUCH_SIZE, RADII, useColors, type ColorName } from '../theme';
 import { AppText } from './AppText';
 import { Touchable } from './Touchable';
+
+/** The window width that the four segments of an evaluation need at the default text size. */
+const FOUR_SEGMENTS_WIDTH = 320;
 
 const VARIANTS = {
   header: { track: 'gradientSurface', thumb: 'onGradient', text: 'onGradient', selectedText: 'onTier' },
@@ -24,6 +27,8 @@ export function SegmentedControl<Value extends string>({
   variant = 'surface',
 }: SegmentedControlProps<Value>): ReactElement {
   const colors = useColors();
+  const widthRatio = useWindowDimensions().width / FOUR_SEGMENTS_WIDTH;
+  const maxFontScale = Math.max(1, Math.min(MAX_PINNED_FONT_SCALE, widthRatio));
   const { track, thumb, text, selectedText } = VARIANTS[variant];
   return (
     <View role="tablist" style={[styles.track, { backgroundColor: colors[track] }]}>
@@ -48,7 +53,7 @@ export function SegmentedControl<Value extends string>({
                 <AppText
                   variant="captionStrong"
                   color={isSelected ? selectedText : text}
-                  maxFontSizeMultiplier={MAX_PINNED_FONT_SCALE}
+                  maxFontSizeMultiplier={maxFontScale}
                 >
                   {label}
                 </AppText>

@@ -13,6 +13,8 @@ interface ListRowProps {
   subtitle?: string | null;
   /** Truncates the subtitle. By default it wraps. */
   subtitleLineCount?: number;
+  /** `Pill`s below the subtitle. */
+  badges?: ReactNode;
   trailing?: ReactNode;
 }
 
@@ -24,6 +26,7 @@ export function ListRow({
   titleColor,
   subtitle,
   subtitleLineCount,
+  badges,
   trailing,
 }: ListRowProps): ReactElement {
   const isNarrow = useIsNarrowLayout();
@@ -44,6 +47,7 @@ export function ListRow({
             {subtitle}
           </AppText>
         ) : null}
+        {badges ? <View style={styles.badges}>{badges}</View> : null}
       </View>
       {trailing}
     </View>
@@ -54,4 +58,5 @@ const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: 12, paddingHorizontal: 14, paddingVertical: 12 },
   narrowRow: { gap: 8, paddingHorizontal: 10 },
   text: { flex: 1 },
+  badges: { flexDirection: 'row', flexWrap: 'wrap', gap: 6, paddingTop: 6 },
 });

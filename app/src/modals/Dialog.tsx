@@ -1,5 +1,6 @@
-import type { ReactElement, ReactNode } from 'react';
+import { useRef, type ReactElement, type ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
 import { AppText } from '../components/AppText';
 import { Button, type ButtonProps } from '../components/Button';
 import type { IconName } from '../components/Icon';
@@ -29,10 +30,21 @@ export function Dialog({
   onDismiss,
   children,
 }: DialogProps): ReactElement {
+  const scrollViewRef = useRef<ScrollView>(null);
+  const isKeyboardVisible = useKeyboardState((state) => state.isVisible);
   useAnnouncement(title);
+
+  // The keyboard shrinks the scroll view, and a text field is the last of its content.
+  function revealTextField(): void {
+    if (isKeyboardVisible) scrollViewRef.current?.scrollToEnd({ animated: false });
+  }
+
   return (
     <ModalLayer variant="dialog" onDismiss={onDismiss}>
       <ScrollView
+        ref={scrollViewRef}
+        onLayout={revealTextField}
+        onContentSizeChange={revealTextField}
         alwaysBounceVertical={false}
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={styles.content}

@@ -56,7 +56,7 @@ const styles = StyleSheet.create({
     padding: SCREEN_PADDING,
     paddingBottom: 12,
   },
-  title: { flex: 1 },
+  title: { flex: 1, minWidth: 0 },
   list: { flexShrink: 1 },
   content: { paddingHorizontal: SCREEN_PADDING, gap: 12 },
 });

@@ -11,7 +11,6 @@ import { MiniRadar } from '../../components/radar/MiniRadar';
 import { ScoreWithTier } from '../../components/ScoreWithTier';
 import { useIsNarrowLayout } from '../../hooks/layoutHooks';
 import { ListRow } from '../../list-items/ListRow';
-import { RowBadges } from '../../list-items/RowBadges';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
 import { getVotingState, type VotingState } from '../../sharing/shareSelectors';
 import { useActiveShare } from '../../sharing/useActiveShare';
@@ -86,15 +85,13 @@ export const EvaluationCard = memo(function EvaluationCard({
         onDelete={() => onRequestDelete(evaluationId)}
       >
         <CardGroup>
-          <View>
-            <ListRow
-              leading={<IconTile name={getRubricIcon(rubric)} />}
-              title={title}
-              subtitle={subtitle}
-              trailing={!isNarrow && badge}
-            />
-            {isNarrow && badge && <RowBadges>{badge}</RowBadges>}
-          </View>
+          <ListRow
+            leading={<IconTile name={getRubricIcon(rubric)} />}
+            title={title}
+            subtitle={subtitle}
+            trailing={!isNarrow && badge}
+            badges={isNarrow && badge}
+          />
           {leader ? (
             <ListRow
               leading={

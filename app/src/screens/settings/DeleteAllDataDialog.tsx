@@ -29,7 +29,7 @@ export function DeleteAllDataDialog({ onConfirm, onCancel }: DeleteAllDataDialog
       <TextField
         label={getText('deleteAllData.prompt')}
         placeholder={getText('deleteAllData.prompt')}
-        value={text}
+        // Uncontrolled: a portal passes props one commit late, so a controlled value would revert each keystroke.
         onChangeText={setText}
         errorMessage={hasWrongCase ? getText('deleteAllData.capitalsHint') : null}
         autoCapitalize="characters"

@@ -6,7 +6,6 @@ import { Pill } from '../../components/Pill';
 import { MiniRadar } from '../../components/radar/MiniRadar';
 import { Touchable } from '../../components/Touchable';
 import { ListRow } from '../../list-items/ListRow';
-import { RowBadges } from '../../list-items/RowBadges';
 import { formatTimestamp } from '../../sharing/sharingDescriptions';
 import type { EvaluationWithRubric } from '../../store/selectors';
 import { joinDetails, joinLabel } from '../../translations/descriptions';
@@ -50,13 +49,17 @@ export function VoterRow({ voter, evaluation, rubric, onPress }: VoterRowProps):
         subtitle={topPick}
         subtitleLineCount={2}
         trailing={<Icon name="chevron-right" />}
+        badges={
+          (voter.isRepeated || voter.isExcluded) && (
+            <>
+              {repeatedLabel !== false && <Pill icon="account-multiple-outline" label={repeatedLabel} />}
+              {excludedLabel !== false && (
+                <Pill variant="neutral" icon="eye-off-outline" label={excludedLabel} />
+              )}
+            </>
+          )
+        }
       />
-      {(voter.isRepeated || voter.isExcluded) && (
-        <RowBadges>
-          {repeatedLabel !== false && <Pill icon="account-multiple-outline" label={repeatedLabel} />}
-          {excludedLabel !== false && <Pill variant="neutral" icon="eye-off-outline" label={excludedLabel} />}
-        </RowBadges>
-      )}
     </Touchable>
   );
 }
