@@ -32,7 +32,8 @@ function createAppProject(platform) {
     transformIgnorePatterns: [`/node_modules/(?!${TRANSPILED_PACKAGES.join('|')})`],
     moduleNameMapper: {
       // Metro resolves this entry point to its source, whose worklets Babel must compile.
-      '^react-native-gesture-handler/ReanimatedSwipeable$': 'react-native-gesture-handler/src/components/ReanimatedSwipeable',
+      '^react-native-gesture-handler/ReanimatedSwipeable$':
+        'react-native-gesture-handler/src/components/ReanimatedSwipeable',
     },
   };
 }

@@ -1,3 +1,4 @@
+import type { DetailSegment } from '@rankshape/app/src/navigation/routes';
 import type { EvaluationWithRubric } from '@rankshape/app/src/store/selectors';
 import { MemoryStorage } from '../fakes/memoryStorage';
 import { buildCategories, buildEvaluation, buildRubric } from '../testing/factories';
@@ -9,6 +10,11 @@ function buildEditorScenario(sample: EvaluationWithRubric, participantIndex: num
   const { id: evaluationId, participants } = sample.evaluation;
   const participantId = participants[participantIndex]?.id ?? 'new';
   return buildDetailScenario(sample, { name: 'ParticipantEditor', params: { evaluationId, participantId } });
+}
+
+function buildSegmentScenario(segment: DetailSegment): Scenario {
+  const params = { evaluationId: FLATS.evaluation.id, segment };
+  return { records: buildRecords(FLATS), routes: [{ name: 'EvaluationDetail', params }] };
 }
 
 function buildUnreadableScenario(): Scenario {
@@ -36,12 +42,13 @@ export const evaluationScenarios: ScenarioMap = {
   'evaluations-longest': () => ({
     records: buildRecords(LONGEST_TEXT, { rubric: buildRubric(), evaluation: buildEvaluation() }),
   }),
-  'evaluations-20': () => ({ records: buildRecords(...generateLibrary(20)) }),
   'evaluations-200': () => ({ records: buildRecords(...generateLibrary(200)) }),
   'unreadable-records': buildUnreadableScenario,
   'write-failure': buildWriteFailureScenario,
   'launch-failure': buildLaunchFailureScenario,
   detail: () => buildDetailScenario(FLATS),
+  leaderboard: () => buildSegmentScenario('leaderboard'),
+  tiers: () => buildSegmentScenario('tiers'),
   'detail-tied': () => buildDetailScenario(FILMS),
   'detail-longest': () => buildDetailScenario(LONGEST_TEXT),
   'detail-1': () => buildDetailScenario(generateEvaluation({ participantCount: 1, categoryCount: 3 })),

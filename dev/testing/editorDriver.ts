@@ -10,7 +10,10 @@ interface EditorOptions {
   participantId?: string;
 }
 
-export function renderEditor({ participants = [buildParticipant()], participantId = 'p1' }: EditorOptions = {}): ReturnType<typeof renderApp> {
+export function renderEditor({
+  participants = [buildParticipant()],
+  participantId = 'p1',
+}: EditorOptions = {}): ReturnType<typeof renderApp> {
   return renderApp({
     records: { rubrics: [buildRubric()], evaluations: [buildEvaluation({ participants })] },
     routes: [

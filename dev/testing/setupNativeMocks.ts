@@ -1,4 +1,5 @@
 import 'react-native-gesture-handler/jestSetup';
+import { ScrollView } from 'react-native';
 import { resetDevice } from './deviceEvents';
 
 jest.mock('react-native-keyboard-controller', () =>
@@ -17,6 +18,9 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
   measureFirstChildLayout: () => ({ x: 0, y: 0, width: 390, height: 844 }),
   measureItemLayout: () => ({ x: 0, y: 0, width: 390, height: 80 }),
 }));
+
+// The mock of KeyboardAwareScrollView is a plain ScrollView, which lacks these methods.
+Object.assign(ScrollView.prototype, { getScrollableNode: () => 1, assureFocusedInputVisible: jest.fn() });
 
 beforeEach(() => {
   jest.useFakeTimers();

@@ -17,7 +17,7 @@ export async function openWithRecords(page: Page, records: InitialRecords, previ
 export async function createLink(page: Page): Promise<string> {
   await page.getByRole('button', { name: 'Share', exact: true }).click();
   await page.getByRole('button', { name: 'Create link' }).click();
-  const voterUrl = await page.getByText(/\/v\/[\w-]{22}$/).innerText();
+  const voterUrl = await page.getByText(/\/v\/[\w-]{22}$/).textContent();
   await page.getByRole('button', { name: 'Close', exact: true }).click();
   return voterUrl;
 }

@@ -1,9 +1,10 @@
 import { setAppState } from '@rankshape/dev/testing/deviceEvents';
 import { buildEvaluation, buildParticipant } from '@rankshape/dev/testing/factories';
 import { advanceTime, readStoredRecords, renderApp, restartApp } from '@rankshape/dev/testing/renderApp';
-import { pressButtons, renderDetail } from '@rankshape/dev/testing/sharingDriver';
+import { renderDetailWithServices } from '@rankshape/dev/testing/sharingDriver';
 import { buildActiveShare, buildVote, buildVoteCache } from '@rankshape/dev/testing/sharingFactories';
 import { createSharedServices, createUnsharedServices } from '@rankshape/dev/testing/sharingServices';
+import { pressButtons } from '@rankshape/dev/testing/screenActions';
 import { screen } from '@testing-library/react-native';
 import QRCode from 'react-native-qrcode-svg';
 
@@ -11,7 +12,7 @@ const { shareId, shareSecret, linkId } = buildActiveShare();
 const VOTER_URL = `https://rankshape.example/v/${linkId}`;
 
 async function openSheet(services, segment?) {
-  await renderDetail(services, segment);
+  await renderDetailWithServices(services, segment);
   await pressButtons('Share');
   return services;
 }

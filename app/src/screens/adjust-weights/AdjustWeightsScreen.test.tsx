@@ -1,7 +1,7 @@
 import { generateEvaluation } from '@rankshape/dev/scenarios/generatedData';
 import { buildEvaluation, buildParticipants, buildRubric } from '@rankshape/dev/testing/factories';
 import { readStoredRecords, renderApp } from '@rankshape/dev/testing/renderApp';
-import { pressButton, selectWeight } from '@rankshape/dev/testing/rubricDriver';
+import { pressButtons, selectWeight } from '@rankshape/dev/testing/screenActions';
 import { screen } from '@testing-library/react-native';
 
 const PARTICIPANTS = buildParticipants({ Alpha: [2, 8, 8], Beta: [10, 6, 6], Gamma: [] });
@@ -11,7 +11,7 @@ async function openFromLeaderboard({ rubric = buildRubric(), participants = PART
     records: { rubrics: [rubric], evaluations: [buildEvaluation({ rubricId: rubric.id, participants })] },
     routes: [{ name: 'EvaluationDetail', params: { evaluationId: 'e1', segment: 'leaderboard' } }],
   });
-  await pressButton('Adjust weights');
+  await pressButtons('Adjust weights');
   return app;
 }
 
@@ -36,7 +36,7 @@ test('Reset restores the saved ranking', async () => {
   await openFromLeaderboard();
   await selectWeight('Taste', 5);
 
-  await pressButton('Reset');
+  await pressButtons('Reset');
 
   expect(screen.getByLabelText('Rank 1, Alpha, 70.0, tier B')).toBeVisible();
 });
@@ -44,9 +44,9 @@ test('Reset restores the saved ranking', async () => {
 test('Apply returns to the Leaderboard with the new ranking', async () => {
   await openFromLeaderboard();
   await selectWeight('Taste', 5);
-  await pressButton('Save weights');
+  await pressButtons('Save weights');
 
-  await pressButton('Apply to 1 evaluation');
+  await pressButtons('Apply to 1 evaluation');
 
   expect(screen.getByRole('button', { name: /^Rank 1, Beta, 80.0/ })).toBeVisible();
 });
@@ -54,9 +54,9 @@ test('Apply returns to the Leaderboard with the new ranking', async () => {
 test('Save as new rubric moves the evaluation and keeps the original rubric', async () => {
   const { services } = await openFromLeaderboard();
   await selectWeight('Taste', 5);
-  await pressButton('Save weights');
+  await pressButtons('Save weights');
 
-  await pressButton('Save as new rubric');
+  await pressButtons('Save as new rubric');
 
   const { rubrics, evaluations } = await readStoredRecords(services);
   expect(rubrics[evaluations.e1.rubricId].categories[0].weight).toBe(5);
@@ -67,7 +67,7 @@ test('asks before leaving with changed weights', async () => {
   await openFromLeaderboard();
   await selectWeight('Taste', 5);
 
-  await pressButton('Close');
+  await pressButtons('Close');
 
   expect(screen.getByText('Discard your changes?')).toBeVisible();
 });
@@ -81,7 +81,7 @@ test('counts the participants that have no rank', async () => {
 test('leads to Participants when no participant is rated', async () => {
   await openFromLeaderboard({ participants: buildParticipants({ Alpha: [] }) });
 
-  await pressButton('Go to participants');
+  await pressButtons('Go to participants');
 
   expect(screen.getByRole('tab', { name: 'Participants' })).toBeSelected();
 });

@@ -1,9 +1,8 @@
 import { renderDetail } from '@rankshape/dev/testing/detailDriver';
 import { buildRubric } from '@rankshape/dev/testing/factories';
 import { readStoredRecords, renderApp } from '@rankshape/dev/testing/renderApp';
+import { getButton } from '@rankshape/dev/testing/screenActions';
 import { screen } from '@testing-library/react-native';
-
-const getButton = (name) => screen.getByRole('button', { name });
 
 describe('New evaluation', () => {
   async function submitNewEvaluation({ title, rubricName }) {

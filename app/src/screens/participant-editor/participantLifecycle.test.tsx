@@ -1,9 +1,9 @@
 import { rateCategory, renderEditor } from '@rankshape/dev/testing/editorDriver';
 import { buildParticipants } from '@rankshape/dev/testing/factories';
 import { readStoredRecords } from '@rankshape/dev/testing/renderApp';
+import { getButton } from '@rankshape/dev/testing/screenActions';
 import { screen } from '@testing-library/react-native';
 
-const getButton = (name) => screen.getByRole('button', { name });
 const renderNewParticipant = (participants = []) => renderEditor({ participants, participantId: 'new' });
 
 async function readStoredParticipants(services) {

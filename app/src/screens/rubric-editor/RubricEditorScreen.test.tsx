@@ -5,18 +5,11 @@ import {
   buildRubric,
 } from '@rankshape/dev/testing/factories';
 import { advanceTime, readStoredRecords, renderApp } from '@rankshape/dev/testing/renderApp';
-import {
-  mockFormScrollView,
-  pressButton,
-  selectWeight,
-  setFieldText,
-} from '@rankshape/dev/testing/rubricDriver';
+import { pressButtons, selectWeight, setFieldText } from '@rankshape/dev/testing/screenActions';
 import { fireEvent, screen } from '@testing-library/react-native';
 import { TextInput } from 'react-native';
 
 const CATEGORIES = [...buildRubric().categories, { id: 'c4', name: 'View', weight: 4 }];
-
-beforeAll(mockFormScrollView);
 
 /** Opens a rubric that `e1` and `e2` use. Each has two ratings in Taste and none in View. */
 function renderRubricEditor({ categories = CATEGORIES, evaluationId = undefined } = {}) {
@@ -31,8 +24,8 @@ function renderRubricEditor({ categories = CATEGORIES, evaluationId = undefined 
 }
 
 async function applyChanges(services) {
-  await pressButton('Save rubric');
-  await pressButton('Apply to 2 evaluations');
+  await pressButtons('Save rubric');
+  await pressButtons('Apply to 2 evaluations');
   return readStoredRecords(services);
 }
 
@@ -60,9 +53,9 @@ test('reports an overlong name without cutting it', async () => {
 
 test('explains and focuses a blank field on Save rubric', async () => {
   await renderRubricEditor();
-  await pressButton('Add category');
+  await pressButtons('Add category');
 
-  await pressButton('Save rubric');
+  await pressButtons('Save rubric');
 
   expect(screen.getByText('Enter a name for this category.')).toBeVisible();
   expect(getFocusedFieldLabel()).toBe('Category 5 name');
@@ -119,7 +112,7 @@ test('asks before leaving with unsaved changes', async () => {
   await renderRubricEditor();
   await setFieldText('Rubric name', 'Bars');
 
-  await pressButton('Back');
+  await pressButtons('Back');
 
   expect(screen.getByText('Discard your changes?')).toBeVisible();
 });
@@ -127,7 +120,7 @@ test('asks before leaving with unsaved changes', async () => {
 test('closes without a question when nothing changed', async () => {
   await renderRubricEditor();
 
-  await pressButton('Save rubric');
+  await pressButtons('Save rubric');
 
   expect(screen.getByRole('heading', { name: 'Evaluations' })).toBeVisible();
 });
@@ -139,10 +132,10 @@ describe('removing a category', () => {
   ])('with "%s" asks "%s" before it writes', async (buttonName, expectedTitle) => {
     const { services } = await renderRubricEditor({ evaluationId: 'e1' });
     const initialRecords = await readStoredRecords(services);
-    await pressButton('Remove Taste');
-    await pressButton('Save rubric');
+    await pressButtons('Remove Taste');
+    await pressButtons('Save rubric');
 
-    await pressButton(buttonName);
+    await pressButtons(buttonName);
 
     expect(screen.getByText(expectedTitle)).toBeVisible();
     expect(await readStoredRecords(services)).toEqual(initialRecords);
@@ -150,10 +143,10 @@ describe('removing a category', () => {
 
   test('deletes only its ratings after the confirmation', async () => {
     const { services } = await renderRubricEditor();
-    await pressButton('Remove Taste');
+    await pressButtons('Remove Taste');
     await applyChanges(services);
 
-    await pressButton('Delete and save');
+    await pressButtons('Delete and save');
 
     expect((await readStoredRecords(services)).evaluations.e2.participants[0].ratings).toEqual({ c2: 8 });
   });
@@ -161,17 +154,17 @@ describe('removing a category', () => {
   test('needs no confirmation when it has no ratings', async () => {
     const { services } = await renderRubricEditor();
 
-    await pressButton('Remove View');
+    await pressButtons('Remove View');
 
     expect((await applyChanges(services)).rubrics.r1.categories).toHaveLength(3);
   });
 
   test('needs no confirmation for a new rubric that no evaluation moves to', async () => {
     await renderRubricEditor();
-    await pressButton('Remove Taste');
-    await pressButton('Save rubric');
+    await pressButtons('Remove Taste');
+    await pressButtons('Save rubric');
 
-    await pressButton('Save as new rubric');
+    await pressButtons('Save as new rubric');
 
     expect(screen.getByText('Saved as “Cafés (2)”')).toBeOnTheScreen();
   });
@@ -180,13 +173,13 @@ describe('removing a category', () => {
 test('returns to New evaluation with the new rubric selected and the title intact', async () => {
   await renderApp({ routes: [{ name: 'NewEvaluation', params: { starterKey: 'films' } }] });
   await setFieldText('Title', 'Best flat white');
-  await pressButton('New rubric');
+  await pressButtons('New rubric');
   await setFieldText('Rubric name', 'Coffee');
   await setFieldText('Category 1 name', 'Espresso');
   await setFieldText('Category 2 name', 'Milk');
   await setFieldText('Category 3 name', 'Foam');
 
-  await pressButton('Save rubric');
+  await pressButtons('Save rubric');
 
   expect(screen.getByRole('radio', { checked: true })).toHaveAccessibleName('Coffee, Espresso, Milk, Foam');
   expect(screen.getByLabelText('Title')).toHaveDisplayValue('Best flat white');

@@ -3,12 +3,10 @@ import { STARTERS } from '@rankshape/core';
 import { buildRecords, FLATS } from '@rankshape/dev/scenarios/sampleData';
 import { buildEvaluation, buildRubric } from '@rankshape/dev/testing/factories';
 import { readStoredRecords, renderApp, restartApp } from '@rankshape/dev/testing/renderApp';
-import { mockFormScrollView, pressButton, setFieldText } from '@rankshape/dev/testing/rubricDriver';
+import { pressButtons, setFieldText } from '@rankshape/dev/testing/screenActions';
 import { screen, within } from '@testing-library/react-native';
 
 const ROUTES = [{ name: 'Tabs', params: { screen: 'Rubrics' } }];
-
-beforeAll(mockFormScrollView);
 
 function renderRubrics(records = {}) {
   return renderApp({ records, routes: ROUTES });
@@ -37,7 +35,7 @@ test('renders only the visible rows of 200 rubrics', async () => {
     rubrics: Array.from({ length: 200 }, (_, index) => buildRubric({ id: `r${index}` })),
   });
 
-  await pressButton('Show all 200 rubrics');
+  await pressButtons('Show all 200 rubrics');
 
   const rowCount = screen.getAllByText('Cafés').length;
   expect(rowCount).toBeGreaterThan(6);
@@ -46,16 +44,16 @@ test('renders only the visible rows of 200 rubrics', async () => {
 
 test('renaming a category of a starter copy leaves the starter unchanged', async () => {
   const { services } = await renderRubrics();
-  await pressButton(/^Films, Story/);
-  await pressButton('Use');
+  await pressButtons(/^Films, Story/);
+  await pressButtons('Use');
   await setFieldText('Title', 'Festival');
-  await pressButton('Create evaluation');
-  await pressButton('Edit evaluation');
-  await pressButton(/^Edit rubric/);
+  await pressButtons('Create evaluation');
+  await pressButtons('Edit evaluation');
+  await pressButtons(/^Edit rubric/);
 
   await setFieldText('Category 1 name', 'Plot');
-  await pressButton('Save rubric');
-  await pressButton('Apply to 1 evaluation');
+  await pressButtons('Save rubric');
+  await pressButtons('Apply to 1 evaluation');
   await restartApp(services, ROUTES);
 
   expect(Object.values((await readStoredRecords(services)).rubrics)[0].categories[0].name).toBe('Plot');
@@ -65,9 +63,9 @@ test('renaming a category of a starter copy leaves the starter unchanged', async
 test('Duplicate to customize adds a numbered copy of the starter', async () => {
   await renderRubrics();
 
-  await pressButton(/^Films, Story/);
-  await pressButton('Duplicate to customize');
-  await pressButton('Save rubric');
+  await pressButtons(/^Films, Story/);
+  await pressButtons('Duplicate to customize');
+  await pressButtons('Save rubric');
 
   expect(screen.getByLabelText('Films (2), 6 categories, not used yet')).toBeVisible();
 });
@@ -75,9 +73,9 @@ test('Duplicate to customize adds a numbered copy of the starter', async () => {
 test('Duplicate adds a numbered copy beside the original', async () => {
   await renderRubrics({ rubrics: [buildRubric()] });
 
-  await pressButton('Options for Cafés');
-  await pressButton('Duplicate');
-  await pressButton('Save rubric');
+  await pressButtons('Options for Cafés');
+  await pressButtons('Duplicate');
+  await pressButtons('Save rubric');
 
   expect(screen.getByText('Cafés')).toBeVisible();
   expect(screen.getByText('Cafés (2)')).toBeVisible();
@@ -86,15 +84,15 @@ test('Duplicate adds a numbered copy beside the original', async () => {
 describe('Delete', () => {
   async function requestDeletion(evaluations) {
     const { services } = await renderRubrics({ rubrics: [buildRubric()], evaluations });
-    await pressButton('Options for Cafés');
-    await pressButton('Delete');
+    await pressButtons('Options for Cafés');
+    await pressButtons('Delete');
     return services;
   }
 
   test('removes an unused rubric after a confirmation', async () => {
     const services = await requestDeletion([]);
 
-    await pressButton('Delete');
+    await pressButtons('Delete');
 
     expect((await readStoredRecords(services)).rubrics).toEqual({});
   });
@@ -139,7 +137,7 @@ describe('an app update that adds one starter and changes another', () => {
   test('removes the mark for good once the starter is opened', async () => {
     const { services } = await installUpdate();
 
-    await pressButton(/^Pizza/);
+    await pressButtons(/^Pizza/);
     await restartApp(services, ROUTES);
 
     expect(screen.getByLabelText('Pizza, Crust, Sauce, Cheese')).toBeVisible();

@@ -1,9 +1,10 @@
 import { buildBackup, buildPickedFile } from '@rankshape/dev/testing/backupFactories';
 import { buildEvaluation } from '@rankshape/dev/testing/factories';
-import { advanceTime, readStoredRecords, renderApp, restartApp } from '@rankshape/dev/testing/renderApp';
+import { readStoredRecords, renderApp, restartApp } from '@rankshape/dev/testing/renderApp';
 import { buildActiveShare, buildVote, buildVoteCache } from '@rankshape/dev/testing/sharingFactories';
 import { createSharedServices } from '@rankshape/dev/testing/sharingServices';
 import { createTestServices } from '@rankshape/dev/testing/testServices';
+import { pressButtons } from '@rankshape/dev/testing/screenActions';
 import { screen } from '@testing-library/react-native';
 import { APP_VERSION } from '../../config';
 import { toDeletingShare } from '../../sharing/deletionQueue';
@@ -24,11 +25,7 @@ function createSettingsServices(shares = [SHARE, DETACHED_SHARE]) {
 
 async function renderSettings(services = createSettingsServices()) {
   const { user } = await renderApp({ services, routes: ROUTES });
-  async function pressButton(name) {
-    await user.press(screen.getByRole('button', { name }));
-    await advanceTime(0);
-  }
-  return { services, user, pressButton };
+  return { services, user };
 }
 
 test('shows the version', async () => {
@@ -38,20 +35,20 @@ test('shows the version', async () => {
 });
 
 test('opens the privacy statement', async () => {
-  const { pressButton } = await renderSettings();
+  await renderSettings();
 
-  await pressButton('Privacy statement');
+  await pressButtons('Privacy statement');
 
   expect(screen.getByText(/Your own ratings and notes are never uploaded/)).toBeVisible();
 });
 
 describe('Save a backup', () => {
   test('hands one JSON file with the cached votes to the share sheet', async () => {
-    const { services, pressButton } = await renderSettings();
+    const { services } = await renderSettings();
     const shareTextFile = jest.spyOn(services.files, 'shareTextFile');
 
-    await pressButton(/^Save a backup/);
-    await pressButton('Choose where to save');
+    await pressButtons(/^Save a backup/);
+    await pressButtons('Choose where to save');
 
     const [[{ mimeType, content }]] = shareTextFile.mock.calls;
     expect(mimeType).toBe('application/json');
@@ -73,9 +70,9 @@ describe('Save a backup', () => {
   test('says how many unreadable records it leaves out', async () => {
     const services = createSettingsServices();
     services.storage.values.set('evaluations/e2', '{').set('voteCaches/e1', '{');
-    const { pressButton } = await renderSettings(services);
+    await renderSettings(services);
 
-    await pressButton(/^Save a backup/);
+    await pressButtons(/^Save a backup/);
 
     expect(
       screen.getByText('2 saved items can’t be read, so this backup leaves them out.'),
@@ -83,19 +80,19 @@ describe('Save a backup', () => {
   });
 
   test('reports a file that cannot be written', async () => {
-    const { services, pressButton } = await renderSettings();
+    const { services } = await renderSettings();
     jest.spyOn(services.files, 'shareTextFile').mockRejectedValue(new Error('Simulated full disk'));
 
-    await pressButton(/^Save a backup/);
-    await pressButton('Choose where to save');
+    await pressButtons(/^Save a backup/);
+    await pressButtons('Choose where to save');
 
     expect(screen.getByText(/The file couldn’t be created/)).toBeOnTheScreen();
   });
 
   test('says that a fresh install has nothing to save', async () => {
-    const { pressButton } = await renderSettings(createTestServices());
+    await renderSettings(createTestServices());
 
-    await pressButton(/^Save a backup/);
+    await pressButtons(/^Save a backup/);
 
     expect(screen.getByText(/Nothing to back up yet/)).toBeOnTheScreen();
   });
@@ -112,7 +109,7 @@ describe('Restore from a backup', () => {
     const settings = await renderSettings();
     jest.spyOn(settings.services.files, 'pickFile').mockResolvedValue(file);
     settings.services.storage.writtenKeys.length = 0;
-    await settings.pressButton(/^Restore from a backup/);
+    await pressButtons(/^Restore from a backup/);
     return settings;
   }
 
@@ -125,9 +122,9 @@ describe('Restore from a backup', () => {
   });
 
   test('adds the file on confirmation', async () => {
-    const { services, pressButton } = await pickFile(buildPickedFile(backupJson));
+    const { services } = await pickFile(buildPickedFile(backupJson));
 
-    await pressButton('Add to this phone');
+    await pressButtons('Add to this phone');
 
     const titles = Object.values((await readStoredRecords(services)).evaluations).map(({ title }) => title);
     expect(titles).toEqual(['Lunch spots', 'Lunch spots (restored)', 'Dinner']);
@@ -135,10 +132,10 @@ describe('Restore from a backup', () => {
   });
 
   test('says when the restored records could not be written', async () => {
-    const { services, pressButton } = await pickFile(buildPickedFile(backupJson));
+    const { services } = await pickFile(buildPickedFile(backupJson));
     services.storage.remainingWriteCount = 0;
 
-    await pressButton('Add to this phone');
+    await pressButtons('Add to this phone');
 
     expect(screen.getByText('The restored items aren’t saved yet.')).toBeOnTheScreen();
   });
@@ -176,8 +173,8 @@ describe('Restore from a backup', () => {
 describe('Delete all shared copies', () => {
   async function deleteAllCopies(buttonName, services) {
     const settings = await renderSettings(services);
-    await settings.pressButton('Delete all shared copies, 2 shared copies online');
-    await settings.pressButton(buttonName);
+    await pressButtons('Delete all shared copies, 2 shared copies online');
+    await pressButtons(buttonName);
     return settings;
   }
 
@@ -208,9 +205,9 @@ describe('Delete all shared copies', () => {
   test('offline, queues the deletions after a warning about the final votes', async () => {
     const services = createSettingsServices();
     services.connectivity.setOnline(false);
-    const { pressButton } = await deleteAllCopies('Delete, keep votes', services);
+    await deleteAllCopies('Delete, keep votes', services);
 
-    await pressButton('Delete anyway');
+    await pressButtons('Delete anyway');
 
     expect(screen.getByText(/^2 deletions are waiting for a connection/)).toBeVisible();
   });
@@ -219,10 +216,10 @@ describe('Delete all shared copies', () => {
 test('Retry sends a waiting deletion', async () => {
   const services = createSettingsServices([toDeletingShare(SHARE)]);
   services.voting.failureReason = 'unreachable';
-  const { pressButton } = await renderSettings(services);
+  await renderSettings(services);
   services.voting.failureReason = null;
 
-  await pressButton('Retry');
+  await pressButtons('Retry');
 
   expect(services.voting.shares.has(SHARE.shareId)).toBe(false);
   expect(screen.queryByText(/waiting for a connection/)).toBeNull();
@@ -231,7 +228,7 @@ test('Retry sends a waiting deletion', async () => {
 describe('Delete all data', () => {
   async function typeConfirmation(text, services) {
     const settings = await renderSettings(services);
-    await settings.pressButton(/^Delete all data/);
+    await pressButtons(/^Delete all data/);
     await settings.user.paste(screen.getByLabelText('Type DELETE to confirm'), text);
     return settings;
   }
@@ -249,19 +246,19 @@ describe('Delete all data', () => {
   });
 
   test('empties the phone and the server', async () => {
-    const { services, pressButton } = await typeConfirmation('DELETE');
+    const { services } = await typeConfirmation('DELETE');
 
-    await pressButton('Delete everything');
+    await pressButtons('Delete everything');
 
     expect(await services.storage.getAllKeys()).toEqual(['preferences/default']);
     expect(services.voting.shares.size).toBe(0);
   });
 
   test('says when storage could not be emptied', async () => {
-    const { services, pressButton } = await typeConfirmation('DELETE');
+    const { services } = await typeConfirmation('DELETE');
     services.storage.remainingWriteCount = 0;
 
-    await pressButton('Delete everything');
+    await pressButtons('Delete everything');
 
     expect(screen.getByText(/couldn’t be removed/)).toBeOnTheScreen();
   });
@@ -269,8 +266,8 @@ describe('Delete all data', () => {
   test('offline, still shows the waiting deletions after a restart', async () => {
     const services = createSettingsServices();
     services.connectivity.setOnline(false);
-    const { pressButton } = await typeConfirmation('DELETE', services);
-    await pressButton('Delete everything');
+    await typeConfirmation('DELETE', services);
+    await pressButtons('Delete everything');
 
     await restartApp(services, ROUTES);
 

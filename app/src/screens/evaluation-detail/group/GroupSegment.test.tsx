@@ -1,9 +1,10 @@
 import { setAppState } from '@rankshape/dev/testing/deviceEvents';
 import { buildEvaluation, buildParticipants, TIMESTAMP } from '@rankshape/dev/testing/factories';
 import { advanceTime } from '@rankshape/dev/testing/renderApp';
-import { pressButtons, renderDetail } from '@rankshape/dev/testing/sharingDriver';
+import { renderDetailWithServices } from '@rankshape/dev/testing/sharingDriver';
 import { buildActiveShare, buildVote, DEFAULT_VOTES } from '@rankshape/dev/testing/sharingFactories';
 import { createSharedServices, createUnsharedServices } from '@rankshape/dev/testing/sharingServices';
+import { pressButtons } from '@rankshape/dev/testing/screenActions';
 import { screen, userEvent } from '@testing-library/react-native';
 import * as groupSummary from '../../../sharing/groupSummary';
 import { formatTimestamp } from '../../../sharing/sharingDescriptions';
@@ -12,7 +13,7 @@ import { REFRESH_INTERVAL_MS } from '../../../sharing/useVoteSync';
 const { shareId } = buildActiveShare();
 
 function renderGroup(options?) {
-  return renderDetail(createSharedServices(options), 'group');
+  return renderDetailWithServices(createSharedServices(options), 'group');
 }
 
 function renderWithParticipants(valuesByName) {
@@ -22,7 +23,7 @@ function renderWithParticipants(valuesByName) {
 }
 
 test('is absent from an evaluation that is not shared', async () => {
-  await renderDetail(createUnsharedServices());
+  await renderDetailWithServices(createUnsharedServices());
 
   expect(screen.queryByRole('tab', { name: 'Group' })).toBeNull();
 });
@@ -147,7 +148,7 @@ describe('failures', () => {
     const services = createSharedServices();
     services.connectivity.setOnline(false);
 
-    await renderDetail(services, 'group');
+    await renderDetailWithServices(services, 'group');
 
     expect(screen.getByText('Group 80.0')).toBeVisible();
     expect(screen.getByText(`Offline · last synced ${formatTimestamp(TIMESTAMP)}`)).toBeVisible();
@@ -186,7 +187,7 @@ describe('failures', () => {
     const services = createUnsharedServices();
     services.storage.values.set('voteCaches/e1', '{');
 
-    await renderDetail(services, 'group');
+    await renderDetailWithServices(services, 'group');
 
     expect(screen.getByText(/^The votes saved on this phone are damaged/)).toBeVisible();
   });
