@@ -1,7 +1,7 @@
 import { assertFails, initializeTestEnvironment } from '@firebase/rules-unit-testing';
 import { setLogLevel } from 'firebase/firestore';
-import { createShare, generateToken, readVotes, submitVote } from '../dev/emulators/client';
-import { EMULATOR_HOST, FIRESTORE_PORT, PROJECT_ID } from '../dev/emulators/settings';
+import { createShare, generateToken, readVotes, submitVote } from '@rankshape/dev/emulators/client';
+import { EMULATOR_HOST, FIRESTORE_PORT, PROJECT_ID } from '@rankshape/dev/emulators/settings';
 
 let environment;
 let share;

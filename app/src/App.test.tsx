@@ -1,5 +1,6 @@
 import { rateCategory, renderEditor } from '@rankshape/dev/testing/editorDriver';
 import { readStoredRecords, renderApp, restartApp } from '@rankshape/dev/testing/renderApp';
+import { getSegment } from '@rankshape/dev/testing/screenActions';
 import { createTestServices } from '@rankshape/dev/testing/testServices';
 import { screen } from '@testing-library/react-native';
 import * as TiersSegmentModule from './screens/evaluation-detail/tiers/TiersSegment';
@@ -74,7 +75,7 @@ describe('Try again', () => {
       throw new Error('Render failed');
     });
     await user.press(screen.getByRole('button', { name: 'Done' }));
-    await user.press(screen.getByRole('tab', { name: 'Tiers' }));
+    await user.press(getSegment('Tiers'));
 
     await user.press(screen.getByRole('button', { name: 'Try again' }));
 

@@ -27,7 +27,8 @@ export function App({ services, initialNavigationState }: AppProps): ReactElemen
   return (
     <GestureHandlerRootView>
       <SafeAreaProvider initialMetrics={initialWindowMetrics}>
-        <KeyboardProvider>
+        {/* Preloading can flash the keyboard over the splash screen on iOS. */}
+        <KeyboardProvider preload={false}>
           <ColorSchemeContext value={scheme}>
             <PaperProvider theme={paperTheme}>
               <StatusBar style="light" />

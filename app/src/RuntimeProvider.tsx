@@ -18,12 +18,20 @@ export function RuntimeProvider({
   const [loadError, setLoadError] = useState<unknown>(null);
 
   useEffect(() => {
-    void Promise.all([loadRuntime(services), loadFonts()])
-      .then(([loadedRuntime]) => setRuntime(loadedRuntime), setLoadError)
-      .finally(hideSplashScreen);
+    void Promise.all([loadRuntime(services), loadFonts()]).then(
+      ([loadedRuntime]) => setRuntime(loadedRuntime),
+      (error: unknown) => {
+        hideSplashScreen();
+        setLoadError(error);
+      },
+    );
   }, [services]);
 
-  useEffect(() => (runtime ? watchDeletionQueue(runtime) : undefined), [runtime]);
+  useEffect(() => {
+    if (!runtime) return;
+    hideSplashScreen();
+    return watchDeletionQueue(runtime);
+  }, [runtime]);
 
   if (loadError) throw loadError;
   return runtime && <RuntimeContext value={runtime}>{children}</RuntimeContext>;

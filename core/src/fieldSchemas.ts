@@ -1,5 +1,6 @@
 import * as z from 'zod/mini';
 import { MAX_RATING, RATING_STEP, type TextLimit } from './limits';
+import { isValidRating } from './ratingValues';
 import { getTextError, normalizeText } from './text';
 
 /** Returns a schema that normalizes a string and then validates it against `limit`. */
@@ -24,15 +25,8 @@ export const idSchema = z
 
 export const timestampSchema = z.iso.datetime();
 
-export const ratingSchema = z.nullable(
-  z
-    .number()
-    .check(
-      z.refine(
-        (value) => value >= 0 && value <= MAX_RATING && Number.isInteger(value / RATING_STEP),
-        `must be from 0 to ${MAX_RATING} in steps of ${RATING_STEP}`,
-      ),
-    ),
+const ratingSchema = z.nullable(
+  z.number().check(z.refine(isValidRating, `must be from 0 to ${MAX_RATING} in steps of ${RATING_STEP}`)),
 );
 
 export const ratingsSchema = z.record(idSchema, ratingSchema);

@@ -125,3 +125,11 @@ export function findMostDividedCategory(
     .filter((statistics) => getRange(statistics) > 0)
     .sort((first, second) => getRange(second) - getRange(first) || second.variance - first.variance)[0];
 }
+
+/** Returns `results` with the category means as each participant's ratings, for views that draw ratings. */
+export function toMeanEntries(results: GroupResult[]): GroupResult[] {
+  return results.map((result) => ({
+    ...result,
+    participant: { ...result.participant, ratings: result.categoryMeans },
+  }));
+}

@@ -1,4 +1,4 @@
-import { parseParticipantList } from './participantList';
+import { hasExtraColumns, parseParticipantList } from './participantList';
 
 test.each([
   ['LF line endings', 'Alpha\nBeta'],
@@ -86,4 +86,11 @@ test('returns an overlong name uncut', () => {
 
 test('returns no name for blank text', () => {
   expect(parseParticipantList(' \n\u200B\n')).toEqual([]);
+});
+
+test.each([
+  ['Alpha\t9', true],
+  ['1.\tAlpha\n\tBeta\t', false],
+])('hasExtraColumns of %j is %p', (text, expected) => {
+  expect(hasExtraColumns(text)).toBe(expected);
 });

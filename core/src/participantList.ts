@@ -54,12 +54,15 @@ function removeAmbiguousMarkers(lines: string[]): string[] {
   return isBulleted ? lines.map((line) => line.slice(1)) : lines;
 }
 
-function extractName(line: string): string {
-  const content = MARKER_PATTERNS.reduce(
+function removeMarkers(line: string): string {
+  return MARKER_PATTERNS.reduce(
     (rest, pattern) => removeIndent(rest.replace(pattern, '')),
     removeIndent(line),
   );
-  const [firstCell = ''] = content.split('\t');
+}
+
+function extractName(line: string): string {
+  const [firstCell = ''] = removeMarkers(line).split('\t');
   return normalizeText(
     firstCell
       .trim()
@@ -80,4 +83,9 @@ export function parseParticipantList(text: string): string[] {
   return removeAmbiguousMarkers(items)
     .map(extractName)
     .filter((name) => !isBlank(name));
+}
+
+/** Whether a line of `text` has cells after its first, which `parseParticipantList` ignores. */
+export function hasExtraColumns(text: string): boolean {
+  return text.split(/[\r\n]/).some((line) => removeMarkers(line).trim().includes('\t'));
 }

@@ -2,6 +2,7 @@ import type { Participant } from './evaluationSchemas';
 import type { Ratings } from './fieldSchemas';
 import type { Category } from './rubricSchemas';
 import { computeOverallScore, countRatedCategories, getRating, getTier, type Tier } from './scoring';
+import type { VoteValues } from './shareSchemas';
 import { compareNames } from './text';
 
 export interface NamedParticipant {
@@ -119,4 +120,9 @@ export function rankByCategory(overallEntries: RankedEntry[], categoryId: string
     score: getRating(overallEntry.participant.ratings, categoryId),
   }));
   return assignRanks(entries.sort((first, second) => (second.score ?? -1) - (first.score ?? -1)));
+}
+
+/** Returns `participants` with one voter's ratings. */
+export function attachRatings(participants: NamedParticipant[], values: VoteValues): RatedParticipant[] {
+  return participants.map(({ id, name }) => ({ id, name, ratings: values[id] ?? {} }));
 }

@@ -1,7 +1,6 @@
 import * as z from 'zod/mini';
 import type { Evaluation, Participant } from './evaluationSchemas';
 import { MAX_CATEGORY_COUNT, MIN_CATEGORY_COUNT, TEXT_LIMITS } from './limits';
-import { rankParticipants, type RankedEntry } from './ranking';
 import { rubricSchema, type Category } from './rubricSchemas';
 import { countRatedCategories } from './scoring';
 import { getNameKey } from './text';
@@ -56,22 +55,6 @@ export function findDuplicateCategories(categories: Category[]): Map<string, Cat
   return duplicates;
 }
 
-/** Adds each category's share of the score as an integer. The largest remainder method makes the sum 100. */
-export function addWeightPercentages<Item extends { weight: number }>(
-  categories: Item[],
-): (Item & { percentage: number })[] {
-  const totalWeight = categories.reduce((sum, { weight }) => sum + weight, 0);
-  const getRemainder = ({ weight }: Item): number => (weight * 100) % totalWeight;
-  const items = categories.map((category) => ({
-    ...category,
-    percentage: Math.floor((category.weight * 100) / totalWeight),
-  }));
-  const unassignedPointCount = 100 - items.reduce((sum, { percentage }) => sum + percentage, 0);
-  const itemsByRemainder = [...items].sort((first, second) => getRemainder(second) - getRemainder(first));
-  for (const item of itemsByRemainder.slice(0, unassignedPointCount)) item.percentage += 1;
-  return items;
-}
-
 function appendCopySuffix(name: string, copyNumber: number): string {
   const suffix = ` (${copyNumber})`;
   const characters = Array.from(name.replace(COPY_SUFFIX_PATTERN, ''));
@@ -108,18 +91,5 @@ export function pruneRatings(participants: Participant[], categories: Category[]
   return participants.map((participant) => ({
     ...participant,
     ratings: Object.fromEntries(Object.entries(participant.ratings).filter(([id]) => categoryIds.has(id))),
-  }));
-}
-
-/** `rankChange` is positive for a move toward rank 1. */
-export type RerankedEntry = RankedEntry & { rankChange: number };
-
-/** Ranks the participants of `baselineEntries`, which are in rank order, by the weights of `categories`. */
-export function rerankParticipants(categories: Category[], baselineEntries: RankedEntry[]): RerankedEntry[] {
-  const participants = baselineEntries.map((entry) => entry.participant);
-  const baselineIndexes = new Map(participants.map((participant, index) => [participant, index]));
-  return rankParticipants(categories, participants).map((entry, index) => ({
-    ...entry,
-    rankChange: (baselineIndexes.get(entry.participant) ?? index) - index,
   }));
 }

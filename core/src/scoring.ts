@@ -5,7 +5,7 @@ import type { Category } from './rubricSchemas';
 export const TIERS = ['S', 'A', 'B', 'C', 'D'] as const;
 export type Tier = (typeof TIERS)[number];
 
-export const TIER_MIN_SCORES: Record<Tier, number> = { S: 90, A: 80, B: 65, C: 50, D: 0 };
+const TIER_MIN_SCORES: Record<Tier, number> = { S: 90, A: 80, B: 65, C: 50, D: 0 };
 
 /** Divides two non-negative integers and rounds half up, with no floating-point error at the midpoint. */
 export function divideAndRound(dividend: number, divisor: number): number {

@@ -28,10 +28,11 @@ export type ServiceErrorReason = (typeof SERVICE_ERROR_REASONS)[number];
 
 /**
  * The JSON that `renderVoterPage` inlines in the element `#page-data`. `closed` covers closed, deleted,
- * unknown and malformed links. `error` means that the Firestore read failed.
+ * unknown and malformed links. `noLink` is the site root. `error` means that the Firestore read failed.
  */
 export type VoterPageData =
   | { status: 'open'; linkId: string; sharedPayload: SharedPayload; isFull: boolean }
+  | { status: 'noLink' }
   | { status: 'closed' }
   | { status: 'error' };
 

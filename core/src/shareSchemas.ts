@@ -1,5 +1,6 @@
 import * as z from 'zod/mini';
 import { createTextSchema, hasUniqueIds, idSchema, ratingsSchema } from './fieldSchemas';
+import { HEX_TOKEN_PATTERN } from './hexToken';
 import { MAX_SHARED_PARTICIPANT_COUNT, TEXT_LIMITS } from './limits';
 import { categoriesSchema } from './rubricSchemas';
 
@@ -8,7 +9,7 @@ const PARTICIPANT_COUNT_MESSAGE = `must have 1 to ${MAX_SHARED_PARTICIPANT_COUNT
 /** 32 bytes in hexadecimal: the format of `shareSecret`, `shareId` and `voterToken`. */
 export const hexTokenSchema = z
   .string()
-  .check(z.regex(/^[0-9a-f]{64}$/, 'must have 64 lowercase hexadecimal digits'));
+  .check(z.regex(HEX_TOKEN_PATTERN, 'must have 64 lowercase hexadecimal digits'));
 
 export const linkIdSchema = z.string().check(z.regex(/^[\w-]{22}$/, 'must have 22 base64url characters'));
 

@@ -1,5 +1,5 @@
-import { createFirebaseVotingService } from '../../app/src/services/firebaseVotingService';
-import type { VotingService } from '../../app/src/services/votingService';
+import { createFirebaseVotingService } from '@rankshape/app/src/services/firebaseVotingService';
+import type { VotingService } from '@rankshape/app/src/services/votingService';
 import { getEmulatorConfig } from '../preview/emulatorConfig';
 import { EMULATOR_HOST, FIRESTORE_PORT, FUNCTIONS_PORT } from './settings';
 

@@ -1,7 +1,6 @@
 import {
   VotingError,
   type RemoteShare,
-  type ShareCredentials,
   type Vote,
   type VotingErrorReason,
   type VotingService,
@@ -62,12 +61,12 @@ export class FakeVotingService implements VotingService {
     this.getShare(shareId).sharedPayload = sharedPayload;
   }
 
-  async closeShare({ shareId }: ShareCredentials): Promise<void> {
+  async closeShare({ shareId }: OwnerRequest): Promise<void> {
     this.receiveRequest('closeShare');
     this.getShare(shareId).open = false;
   }
 
-  async reopenShare({ shareId }: ShareCredentials): Promise<void> {
+  async reopenShare({ shareId }: OwnerRequest): Promise<void> {
     this.receiveRequest('reopenShare');
     this.getShare(shareId).open = true;
   }
@@ -104,8 +103,4 @@ export class FakeVotingService implements VotingService {
     if (!share) throw new VotingError('share-not-found');
     return share;
   }
-}
-
-export function createFakeVotingService(): FakeVotingService {
-  return new FakeVotingService();
 }

@@ -16,7 +16,7 @@ export const browserFiles: FileService = {
   shareImage: (uri) => downloadUrl(uri, imageFileNamesByUri.get(uri) ?? ''),
   async pickFile() {
     const file = (await getDocumentAsync({ base64: false })).assets?.[0]?.file;
-    return file ? { name: file.name, sizeBytes: file.size, readText: () => file.text() } : null;
+    return file ? { sizeBytes: file.size, readText: () => file.text() } : null;
   },
   // A download leaves no temporary file.
   deleteTemporaryFiles: async () => undefined,

@@ -7,6 +7,7 @@ export const browserSystem: SystemService = {
   ...deviceSystem,
   shareText: async (text) => window.alert(`A phone opens its share sheet with:\n\n${text}`),
   openSettings: async () => window.alert('A phone opens its settings for Rankshape.'),
+  setAccessibilityFocus: (view) => view.focus(),
 };
 
 export const browserConnectivity: Connectivity = {

@@ -3,7 +3,7 @@ import { createFirebaseVotingService } from '@rankshape/app/src/services/firebas
 import type { Services } from '@rankshape/app/src/services/services';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { getEmulatorConfig } from './emulatorConfig';
-import { createFakeVotingService } from '../fakes/fakeVotingService';
+import { FakeVotingService } from '../fakes/fakeVotingService';
 import { MemoryStorage } from '../fakes/memoryStorage';
 import type { Scenario } from '../scenarios/scenario';
 import { browserFiles, browserImageCapture, browserPhotoLibrary } from './browserFiles';
@@ -29,7 +29,7 @@ export function createScenarioServices({ records, services }: Scenario): Service
   return {
     ...createPreviewServices(),
     storage: new MemoryStorage(records),
-    voting: createFakeVotingService(),
+    voting: new FakeVotingService(),
     ...services,
   };
 }

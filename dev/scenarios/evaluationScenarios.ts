@@ -2,7 +2,7 @@ import type { DetailSegment } from '@rankshape/app/src/navigation/routes';
 import type { EvaluationWithRubric } from '@rankshape/app/src/store/selectors';
 import { MemoryStorage } from '../fakes/memoryStorage';
 import { buildCategories, buildEvaluation, buildRubric } from '../testing/factories';
-import { generateEvaluation, generateLibrary } from './generatedData';
+import { generateEvaluation } from './generatedData';
 import { buildRecords, FILMS, FLATS, LONGEST_TEXT, OFFERS, WINES } from './sampleData';
 import { buildDetailScenario, type Scenario, type ScenarioMap } from './scenario';
 
@@ -42,7 +42,6 @@ export const evaluationScenarios: ScenarioMap = {
   'evaluations-longest': () => ({
     records: buildRecords(LONGEST_TEXT, { rubric: buildRubric(), evaluation: buildEvaluation() }),
   }),
-  'evaluations-200': () => ({ records: buildRecords(...generateLibrary(200)) }),
   'unreadable-records': buildUnreadableScenario,
   'write-failure': buildWriteFailureScenario,
   'launch-failure': buildLaunchFailureScenario,

@@ -42,7 +42,7 @@ export function createSeededRandom(seed: number): () => number {
 }
 
 /** Pads to the length of a UUID, so that stored sizes are realistic. */
-export function buildLongId(prefix: string, index: number): string {
+function buildLongId(prefix: string, index: number): string {
   return `${prefix}${index + 1}-`.padEnd(36, '0');
 }
 

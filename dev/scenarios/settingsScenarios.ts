@@ -1,5 +1,5 @@
 import type { Backup } from '@rankshape/app/src/backup/backupFormat';
-import { toUnlinkedShare } from '@rankshape/app/src/backup/toUnlinkedShare';
+import { toDetachedShare } from '@rankshape/app/src/sharing/toDetachedShare';
 import type { FileService, PickedFile } from '@rankshape/app/src/services/fileService';
 import { toDeletingShare } from '@rankshape/app/src/sharing/deletionQueue';
 import { toSharedPayload } from '@rankshape/app/src/sharing/sharedPayload';
@@ -21,7 +21,7 @@ const FLATS_SHARE = buildActiveShare({
   sharedPayload: toSharedPayload(FLATS),
 });
 const SHARING_RECORDS = {
-  shares: [FLATS_SHARE, toUnlinkedShare(buildActiveShare({ id: 's2' }))],
+  shares: [FLATS_SHARE, toDetachedShare(buildActiveShare({ id: 's2' }))],
   voteCaches: [buildVoteCache({}, { share: FLATS_SHARE })],
 };
 const RECORDS = { ...buildRecords(FLATS, WINES), ...SHARING_RECORDS };

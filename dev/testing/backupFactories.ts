@@ -19,7 +19,6 @@ export function buildBackup(overrides: Partial<Backup> = {}): Backup {
 
 export function buildPickedFile(text: string): PickedFile {
   return {
-    name: 'backup.json',
     sizeBytes: new TextEncoder().encode(text).length,
     readText: async () => text,
   };

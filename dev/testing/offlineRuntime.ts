@@ -1,3 +1,4 @@
+import { loadRecords, type LoadedRecords } from '@rankshape/app/src/storage/loadRecords';
 import { loadRuntime, type Runtime } from '@rankshape/app/src/store/runtime';
 import { FakeConnectivity } from '../fakes/fakeConnectivity';
 import type { InitialRecords } from '../fakes/memoryStorage';
@@ -16,4 +17,10 @@ export async function loadOfflineRuntime(
   const runtime = await loadRuntime(services);
   await runtime.writeQueue.flushChanges();
   return runtime;
+}
+
+/** Attempts the pending writes, and returns what the next launch would load. */
+export async function reloadRecords(runtime: Runtime): Promise<LoadedRecords> {
+  await runtime.writeQueue.flushChanges();
+  return loadRecords(runtime.services.storage);
 }

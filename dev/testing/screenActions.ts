@@ -5,6 +5,10 @@ export function getButton(name: string | RegExp): ReturnType<typeof screen.getBy
   return screen.getByRole('button', { name });
 }
 
+export function getSegment(name: string): ReturnType<typeof screen.getByRole> {
+  return screen.getByRole(/^(tab|button)$/, { name });
+}
+
 /** Presses the buttons in order, and lets the requests of each one settle. */
 export async function pressButtons(...names: (string | RegExp)[]): Promise<void> {
   for (const name of names) {

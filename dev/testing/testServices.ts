@@ -1,7 +1,7 @@
 import type { Services } from '@rankshape/app/src/services/services';
 import { randomBytes, randomUUID } from 'node:crypto';
 import { FakeConnectivity } from '../fakes/fakeConnectivity';
-import { createFakeVotingService } from '../fakes/fakeVotingService';
+import { FakeVotingService } from '../fakes/fakeVotingService';
 import { MemoryStorage, type InitialRecords } from '../fakes/memoryStorage';
 
 async function ignoreCall(): Promise<void> {}
@@ -13,7 +13,13 @@ export function createTestServices(records: InitialRecords = {}): Services {
     random: { createId: randomUUID, createSecret: () => randomBytes(32).toString('hex') },
     connectivity: new FakeConnectivity(),
     haptics: { playSelection: ignoreCall, playLightImpact: ignoreCall },
-    system: { copyText: ignoreCall, shareText: ignoreCall, openUrl: ignoreCall, openSettings: ignoreCall },
+    system: {
+      copyText: ignoreCall,
+      shareText: ignoreCall,
+      openUrl: ignoreCall,
+      openSettings: ignoreCall,
+      setAccessibilityFocus: ignoreCall,
+    },
     files: {
       shareTextFile: ignoreCall,
       shareImage: ignoreCall,
@@ -22,6 +28,6 @@ export function createTestServices(records: InitialRecords = {}): Services {
     },
     photoLibrary: { requestAddPermission: async () => true, saveImage: ignoreCall },
     imageCapture: { capturePng: async () => `file:///cache/${randomUUID()}.png` },
-    voting: createFakeVotingService(),
+    voting: new FakeVotingService(),
   };
 }

@@ -1,6 +1,6 @@
 import { expect, test, type Page } from '@playwright/test';
-import { readShare, readVotes, submitVotes } from '../../dev/emulators/client';
-import { buildRecords, FLATS, WINES } from '../../dev/scenarios/sampleData';
+import { readShare, readVotes, submitVotes } from '@rankshape/dev/emulators/client';
+import { buildRecords, FLATS, WINES } from '@rankshape/dev/scenarios/sampleData';
 import { fillField, pressButton, selectTab } from '../support/appPage';
 import { createLink, openWithRecords } from '../support/ownerPage';
 

@@ -1,6 +1,6 @@
 import { expect, test, type Page } from '@playwright/test';
-import { readShare, readVotes } from '../../dev/emulators/client';
-import { UNSHARED_RECORDS } from '../../dev/testing/sharingServices';
+import { readShare, readVotes } from '@rankshape/dev/emulators/client';
+import { UNSHARED_RECORDS } from '@rankshape/dev/testing/sharingServices';
 import { fillField, pressButton, selectTab } from '../support/appPage';
 import { createLink, openWithRecords } from '../support/ownerPage';
 import {
@@ -52,13 +52,16 @@ async function openVoterBrowser(browser) {
   return voterPage;
 }
 
-test('sharing shows a link and the badge, and the voter page lists the same participants and categories', async ({
-  page,
-  browser,
-}) => {
-  const voterUrl = await createLink(page);
+test('a shared evaluation has the Shared badge', async ({ page }) => {
+  await createLink(page);
+
   await pressButton(page, 'Back');
+
   await expect(page.getByText('Shared', { exact: true })).toBeVisible();
+});
+
+test('the voter page of a new link lists the same participants and categories', async ({ page, browser }) => {
+  const voterUrl = await createLink(page);
 
   const voterPage = await openVoterBrowser(browser);
   await startRating(voterPage, voterUrl);

@@ -1,8 +1,8 @@
 import { expect, test, type Page } from '@playwright/test';
 import { REQUEST_TIMEOUT_MS } from '@rankshape/core';
-import { buildSharedPayload } from '../../dev/emulators/ballotFactories';
-import { createShare, getVoterUrl } from '../../dev/emulators/client';
-import { VOTER_ORIGIN } from '../../dev/emulators/settings';
+import { buildSharedPayload } from '@rankshape/dev/emulators/ballotFactories';
+import { createShare, getVoterUrl } from '@rankshape/dev/emulators/client';
+import { VOTER_ORIGIN } from '@rankshape/dev/emulators/settings';
 import * as voter from '../support/voterPage';
 import { buildLargestPayload } from '../voter/testShares';
 

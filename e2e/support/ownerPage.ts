@@ -1,5 +1,5 @@
 import type { Page } from '@playwright/test';
-import { MemoryStorage, type InitialRecords } from '../../dev/fakes/memoryStorage';
+import { MemoryStorage, type InitialRecords } from '@rankshape/dev/fakes/memoryStorage';
 
 /** Opens the app at `previewUrl` with the real voting client, and `records` in its persistent storage. */
 export async function openWithRecords(page: Page, records: InitialRecords, previewUrl = '/'): Promise<void> {
@@ -19,5 +19,5 @@ export async function createLink(page: Page): Promise<string> {
   await page.getByRole('button', { name: 'Create link' }).click();
   const voterUrl = await page.getByText(/\/v\/[\w-]{22}$/).textContent();
   await page.getByRole('button', { name: 'Close', exact: true }).click();
-  return voterUrl;
+  return String(voterUrl);
 }

@@ -1,6 +1,6 @@
 import AxeBuilder from '@axe-core/playwright';
 import type { Page } from '@playwright/test';
-import { createShare, getVoterUrl } from '../../dev/emulators/client';
+import { createShare, getVoterUrl } from '@rankshape/dev/emulators/client';
 import * as voter from '../support/voterPage';
 import { expect, test } from './fixtures';
 import { buildLargestPayload } from './testShares';

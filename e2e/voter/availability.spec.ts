@@ -1,14 +1,11 @@
 import { MAX_VOTE_COUNT } from '@rankshape/core';
-import { callFunction, getVoterUrl, readShare, readVotes, submitVote } from '../../dev/emulators/client';
-import { VOTER_ORIGIN } from '../../dev/emulators/settings';
+import { callFunction, getVoterUrl, readShare, readVotes, submitVote } from '@rankshape/dev/emulators/client';
+import { VOTER_ORIGIN } from '@rankshape/dev/emulators/settings';
 import * as voter from '../support/voterPage';
 import { expect, test } from './fixtures';
 import { reachVoteLimit } from './testShares';
 
-test('acceptance check 9: a vote on a closed share shows "Voting is closed" and is not counted', async ({
-  page,
-  share,
-}) => {
+test('a vote on a closed share shows "Voting is closed" and is not counted', async ({ page, share }) => {
   await submitVote(share.linkId);
   await voter.fillBallot(page, share.voterUrl, { ratings: { Alpha: { Taste: 9 } } });
   await callFunction('closeShare', share);

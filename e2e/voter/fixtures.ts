@@ -1,5 +1,5 @@
 import { test as baseTest, expect } from '@playwright/test';
-import { createShare, type TestShare } from '../../dev/emulators/client';
+import { createShare, type TestShare } from '@rankshape/dev/emulators/client';
 
 export const test = baseTest.extend<{ share: TestShare }>({
   /** "Lunch spots": Alpha (p1) and Beta (p2) in Taste (c1, ×1), Value (c2, ×3) and Service (c3, ×2). */

@@ -1,11 +1,11 @@
-import { buildSizedPayload } from '../../dev/emulators/ballotFactories';
-import { createShare, readVotes } from '../../dev/emulators/client';
+import { buildSizedPayload } from '@rankshape/dev/emulators/ballotFactories';
+import { createShare, readVotes } from '@rankshape/dev/emulators/client';
 import * as voter from '../support/voterPage';
 import { expect, test } from './fixtures';
 
 const MAX_TAB_COUNT = 12;
 
-async function tabTo(locator) {
+async function pressTabUntilFocused(locator) {
   for (let tabCount = 0; tabCount < MAX_TAB_COUNT; tabCount++) {
     if (await locator.evaluate((element) => element === document.activeElement)) break;
     await locator.page().keyboard.press('Tab');
@@ -16,13 +16,13 @@ async function tabTo(locator) {
 test('stores a vote that is cast with the keyboard alone', async ({ page, share }) => {
   await page.goto(share.voterUrl);
 
-  await tabTo(voter.getNicknameField(page));
+  await pressTabUntilFocused(voter.getNicknameField(page));
   await page.keyboard.type('Night owl\n');
-  await tabTo(voter.getSlider(page, 'Taste'));
+  await pressTabUntilFocused(voter.getSlider(page, 'Taste'));
   await page.keyboard.press('End');
   await page.keyboard.press('ArrowLeft');
   for (const buttonName of ['Review', 'Skip the rest', 'Submit']) {
-    await tabTo(voter.getButton(page, buttonName));
+    await pressTabUntilFocused(voter.getButton(page, buttonName));
     await page.keyboard.press('Enter');
   }
 
@@ -41,7 +41,7 @@ test('rates 0 with the Home key on an unrated slider', async ({ page, share }) =
 test('does not rate a slider that focus passes through', async ({ page, share }) => {
   await voter.startRating(page, share.voterUrl);
 
-  await tabTo(voter.getSlider(page, 'Value'));
+  await pressTabUntilFocused(voter.getSlider(page, 'Value'));
 
   await voter.expectSliderText(page, 'Taste', 'Not rated');
 });

@@ -1,4 +1,4 @@
-import { readVotes } from '../../dev/emulators/client';
+import { readVotes } from '@rankshape/dev/emulators/client';
 import * as voter from '../support/voterPage';
 import { expect, test } from './fixtures';
 

@@ -1,6 +1,6 @@
 import type { Route } from '@playwright/test';
 import { REQUEST_TIMEOUT_MS } from '@rankshape/core';
-import { readVotes } from '../../dev/emulators/client';
+import { readVotes } from '@rankshape/dev/emulators/client';
 import * as voter from '../support/voterPage';
 import { expect, test } from './fixtures';
 

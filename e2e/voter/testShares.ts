@@ -6,8 +6,8 @@ import {
   type SharedPayload,
   type TextLimit,
 } from '@rankshape/core';
-import { buildSharedPayload, buildSizedPayload } from '../../dev/emulators/ballotFactories';
-import { callFunction, submitVotes, type TestShare } from '../../dev/emulators/client';
+import { buildSharedPayload, buildSizedPayload } from '@rankshape/dev/emulators/ballotFactories';
+import { callFunction, submitVotes, type TestShare } from '@rankshape/dev/emulators/client';
 
 function padToLimit(text: string, limit: TextLimit): string {
   return `${text.padEnd(limit.max - 1, ' Workmanship and Maintenance')}s`;

@@ -1,6 +1,6 @@
 import type { Page } from '@playwright/test';
-import { buildSizedPayload } from '../../dev/emulators/ballotFactories';
-import { createShare, readVotes } from '../../dev/emulators/client';
+import { buildSizedPayload } from '@rankshape/dev/emulators/ballotFactories';
+import { createShare, readVotes } from '@rankshape/dev/emulators/client';
 import * as voter from '../support/voterPage';
 import { expect, test } from './fixtures';
 

@@ -1,6 +1,6 @@
-import { buildSharedPayload } from '../../dev/emulators/ballotFactories';
-import { createShare } from '../../dev/emulators/client';
-import { VOTER_ORIGIN } from '../../dev/emulators/settings';
+import { buildSharedPayload } from '@rankshape/dev/emulators/ballotFactories';
+import { createShare } from '@rankshape/dev/emulators/client';
+import { VOTER_ORIGIN } from '@rankshape/dev/emulators/settings';
 import * as voter from '../support/voterPage';
 import { expect, test } from './fixtures';
 

@@ -2,7 +2,7 @@ import {
   buildRandomValues,
   buildSharedPayload,
   buildSizedPayload,
-} from '../../dev/emulators/ballotFactories';
+} from '@rankshape/dev/emulators/ballotFactories';
 import {
   callFunction,
   createShare,
@@ -10,8 +10,8 @@ import {
   readShare,
   readVotes,
   submitVote,
-} from '../../dev/emulators/client';
-import { buildCategories } from '../../dev/testing/factories';
+} from '@rankshape/dev/emulators/client';
+import { buildCategories } from '@rankshape/dev/testing/factories';
 
 let share;
 

@@ -2,7 +2,7 @@
 // no control over the order of writes. These tests call the handlers in process, on the Firestore emulator.
 import { deleteApp, getApp, initializeApp } from 'firebase-admin/app';
 import { DocumentReference, WriteBatch } from 'firebase-admin/firestore';
-import { buildSharedPayload } from '../../dev/emulators/ballotFactories';
+import { buildSharedPayload } from '@rankshape/dev/emulators/ballotFactories';
 import {
   callFunction,
   createShare,
@@ -10,8 +10,8 @@ import {
   readShare,
   readVotes,
   submitVote,
-} from '../../dev/emulators/client';
-import { EMULATOR_HOST, FIRESTORE_PORT, PROJECT_ID } from '../../dev/emulators/settings';
+} from '@rankshape/dev/emulators/client';
+import { EMULATOR_HOST, FIRESTORE_PORT, PROJECT_ID } from '@rankshape/dev/emulators/settings';
 import { deleteOwnedShare } from './shareDeletion';
 import { enqueueVote } from './votes';
 
@@ -140,4 +140,5 @@ test('completes an interrupted deletion when it is repeated', async () => {
   await deleteOwnedShare(share);
 
   expect(await readVotes(share.shareId)).toEqual([]);
+  expect(await readShare(share.shareId)).toBeUndefined();
 });

@@ -8,7 +8,7 @@ import {
   readVotes,
   submitVote,
   submitVotes,
-} from '../../dev/emulators/client';
+} from '@rankshape/dev/emulators/client';
 import { MAX_VOTES_PER_COMMIT } from './documents';
 
 async function expectDeleted({ shareId }) {

@@ -1,4 +1,4 @@
-import { buildSharedPayload, buildSizedPayload } from '../../dev/emulators/ballotFactories';
+import { buildSharedPayload, buildSizedPayload } from '@rankshape/dev/emulators/ballotFactories';
 import {
   callFunction,
   createShare,
@@ -7,7 +7,7 @@ import {
   readShare,
   readVotes,
   submitVote,
-} from '../../dev/emulators/client';
+} from '@rankshape/dev/emulators/client';
 
 const updatedPayload = buildSharedPayload({
   title: 'Dinner spots',

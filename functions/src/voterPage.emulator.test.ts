@@ -1,6 +1,6 @@
-import { buildSharedPayload } from '../../dev/emulators/ballotFactories';
-import { callFunction, createShare, extractPageData, getVoterUrl } from '../../dev/emulators/client';
-import { VOTER_ORIGIN } from '../../dev/emulators/settings';
+import { buildSharedPayload } from '@rankshape/dev/emulators/ballotFactories';
+import { callFunction, createShare, extractPageData, getVoterUrl } from '@rankshape/dev/emulators/client';
+import { VOTER_ORIGIN } from '@rankshape/dev/emulators/settings';
 
 async function fetchPage(url, requestHeaders = {}) {
   const response = await fetch(url, { headers: requestHeaders });

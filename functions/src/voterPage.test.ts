@@ -9,3 +9,7 @@ test('reports an error, not a closed share, when the Firestore read fails', asyn
 
   expect(await loadPageData(`/v/${'A'.repeat(22)}`)).toEqual({ status: 'error' });
 });
+
+test('reports no link for the site root', async () => {
+  expect(await loadPageData('/')).toEqual({ status: 'noLink' });
+});

@@ -1,5 +1,5 @@
 import { linkIdSchema, MAX_VOTE_COUNT, type VoterPageData } from '@rankshape/core';
-import type { HttpsFunction } from 'firebase-functions/https';
+import type { HttpsFunction, Request } from 'firebase-functions/https';
 import { gzipSync } from 'node:zlib';
 import { findShareByLinkId } from './documents';
 import { logUnexpectedError } from './errors';
@@ -8,9 +8,16 @@ import { renderVoterPageHtml } from './voterPageHtml';
 /** The contents of voter/dist/index.html, defined by build.ts. */
 declare const VOTER_PAGE_TEMPLATE: string;
 
+type Response = Parameters<HttpsFunction>[1];
+
 const LINK_PATH_PATTERN = /^\/v\/([^/]+)\/?$/;
 
-const HTTP_STATUSES: Record<VoterPageData['status'], number> = { open: 200, closed: 200, error: 503 };
+const HTTP_STATUSES: Record<VoterPageData['status'], number> = {
+  open: 200,
+  noLink: 200,
+  closed: 200,
+  error: 503,
+};
 
 const PAGE_HEADERS = {
   'Cache-Control': 'no-store',
@@ -31,6 +38,7 @@ const PAGE_HEADERS = {
 };
 
 export async function loadPageData(requestPath: string): Promise<VoterPageData> {
+  if (requestPath === '/') return { status: 'noLink' };
   const linkId = linkIdSchema.safeParse(LINK_PATH_PATTERN.exec(requestPath)?.[1]).data;
   if (!linkId) return { status: 'closed' };
   try {
@@ -49,7 +57,7 @@ export async function loadPageData(requestPath: string): Promise<VoterPageData> 
   }
 }
 
-export async function sendVoterPage(...[request, response]: Parameters<HttpsFunction>): Promise<void> {
+export async function sendVoterPage(request: Request, response: Response): Promise<void> {
   const pageData = await loadPageData(request.path);
   const html = renderVoterPageHtml(VOTER_PAGE_TEMPLATE, pageData);
   response.status(HTTP_STATUSES[pageData.status]).set(PAGE_HEADERS);

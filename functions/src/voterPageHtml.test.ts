@@ -1,5 +1,5 @@
-import { buildSharedPayload } from '../../dev/emulators/ballotFactories';
-import { extractPageData } from '../../dev/emulators/client';
+import { buildSharedPayload } from '@rankshape/dev/emulators/ballotFactories';
+import { extractPageData } from '@rankshape/dev/emulators/client';
 import { renderVoterPageHtml } from './voterPageHtml';
 
 const TEMPLATE = '<head><!--page-metadata--></head><body><!--page-data--></body>';

@@ -13,6 +13,8 @@ function getPreviewText(pageData: VoterPageData): { title: string; description: 
         title: pageData.sharedPayload.title,
         description: 'Add your ratings. No app or account needed.',
       };
+    case 'noLink':
+      return { title: 'Open your link to vote', description: 'Rate anything, and decide together.' };
     case 'closed':
       return { title: 'Voting is closed', description: 'This link no longer takes votes.' };
     case 'error':

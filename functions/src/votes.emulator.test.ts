@@ -1,5 +1,5 @@
 import { MAX_VOTE_COUNT } from '@rankshape/core';
-import { buildRandomValues, buildSizedPayload } from '../../dev/emulators/ballotFactories';
+import { buildRandomValues, buildSizedPayload } from '@rankshape/dev/emulators/ballotFactories';
 import {
   callFunction,
   createShare,
@@ -8,8 +8,8 @@ import {
   readShare,
   readVotes,
   submitVote,
-} from '../../dev/emulators/client';
-import { VOTER_ORIGIN } from '../../dev/emulators/settings';
+} from '@rankshape/dev/emulators/client';
+import { VOTER_ORIGIN } from '@rankshape/dev/emulators/settings';
 
 test('stores the trimmed nickname and the values', async () => {
   const { shareId, linkId } = await createShare();

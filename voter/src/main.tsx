@@ -7,14 +7,13 @@ import { Ballot } from './Ballot';
 import { StatusPage } from './StatusPage';
 import { messages } from './translations/messages';
 
-/** Returns the data that `renderVoterPage` inlines, or null at the site root, which has no link. */
-function readPageData(): VoterPageData | null {
+/** Returns the data that `renderVoterPage` inlines. The unfilled template has none. */
+function readPageData(): VoterPageData {
   const json = document.getElementById('page-data')?.textContent;
-  return json ? JSON.parse(json) : null;
+  return json ? JSON.parse(json) : { status: 'noLink' };
 }
 
-function App({ pageData }: { pageData: VoterPageData | null }): VNode {
-  if (pageData === null) return <StatusPage status="noLink" />;
+function App({ pageData }: { pageData: VoterPageData }): VNode {
   if (pageData.status !== 'open') return <StatusPage status={pageData.status} />;
   return <Ballot linkId={pageData.linkId} payload={pageData.sharedPayload} isFull={pageData.isFull} />;
 }

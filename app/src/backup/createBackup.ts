@@ -6,7 +6,7 @@ import { getCurrentTimestamp } from '../store/timestamps';
 import { BackupError } from './backupError';
 import { BACKUP_FORMAT, type Backup } from './backupFormat';
 import { readAllRecords } from './readAllRecords';
-import { toUnlinkedShare } from './toUnlinkedShare';
+import { toDetachedShare } from '../sharing/toDetachedShare';
 
 export interface CreatedBackup {
   backup: Backup;
@@ -25,7 +25,7 @@ export async function createBackup(runtime: Runtime): Promise<CreatedBackup> {
     rubrics: Object.values(rubrics),
     evaluations: Object.values(evaluations),
     shares: Object.values(shares).map((share) =>
-      share.status === 'active' && evaluations[share.evaluationId] ? share : toUnlinkedShare(share),
+      share.status === 'active' && evaluations[share.evaluationId] ? share : toDetachedShare(share),
     ),
     voteCaches: Object.keys(evaluations).flatMap((id) => voteCaches[id] ?? []),
   };

@@ -1,7 +1,7 @@
 import type { ActiveShare, ShareRecord } from '../storage/shareRecord';
 import type { VoteCache } from '../storage/voteCache';
 import { getUnreadableIds, type MergeInput } from './mergeRecords';
-import { toUnlinkedShare } from './toUnlinkedShare';
+import { toDetachedShare } from '../sharing/toDetachedShare';
 
 /** Maps the id of each evaluation in the backup to its id on the phone. */
 type EvaluationIdMap = Map<string, string>;
@@ -31,8 +31,8 @@ export function getAddedShares(
   return backup.shares
     .filter((share) => !localSecrets.has(share.shareSecret))
     .map((share) => {
-      if (takenIds.has(share.id)) return { ...toUnlinkedShare(share), id: createId() };
-      return share.status === 'active' && canLinkShare(share) ? share : toUnlinkedShare(share);
+      if (takenIds.has(share.id)) return { ...toDetachedShare(share), id: createId() };
+      return share.status === 'active' && canLinkShare(share) ? share : toDetachedShare(share);
     });
 }
 

@@ -1,10 +1,11 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, Ref } from 'react';
 import { StyleSheet, Text, type TextProps } from 'react-native';
 import { createThemedStyles, TYPOGRAPHY, type ColorName } from '../theme';
 
 export interface AppTextProps extends TextProps {
   variant?: keyof typeof TYPOGRAPHY;
   color?: ColorName;
+  ref?: Ref<Text>;
 }
 
 export function AppText({

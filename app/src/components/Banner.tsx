@@ -28,6 +28,7 @@ export function Banner({ icon, message, action, style }: BannerProps): ReactElem
       </View>
       {action && (
         <Touchable
+          aria-label={action.label}
           onPress={action.onPress}
           disabled={action.isLoading}
           aria-busy={action.isLoading}

@@ -10,11 +10,21 @@ interface ScoreWithTierProps {
   score: number | null;
   isLarge?: boolean;
   color?: ColorName;
+  /** Set unless an enclosing button's label already states the score. */
+  isAccessible?: boolean;
 }
 
-export function ScoreWithTier({ score, isLarge = false, color }: ScoreWithTierProps): ReactElement {
+export function ScoreWithTier({
+  score,
+  isLarge = false,
+  color,
+  isAccessible = false,
+}: ScoreWithTierProps): ReactElement {
   return (
-    <View accessible role="img" aria-label={describeScore(score)} style={styles.row}>
+    <View
+      {...(isAccessible && { accessible: true, role: 'img', 'aria-label': describeScore(score) })}
+      style={styles.row}
+    >
       <AppText
         variant={isLarge ? 'scoreLarge' : 'score'}
         color={color}

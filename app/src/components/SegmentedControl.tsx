@@ -1,11 +1,14 @@
 import type { ReactElement } from 'react';
-import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { Platform, ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { MAX_PINNED_FONT_SCALE, MIN_TOUCH_SIZE, RADII, useColors, type ColorName } from '../theme';
 import { AppText } from './AppText';
 import { Touchable } from './Touchable';
 
 /** The window width that the four segments of an evaluation need at the default text size. */
 const FOUR_SEGMENTS_WIDTH = 320;
+
+/** iOS has no tab trait. */
+const SEGMENT_ROLE = Platform.OS === 'ios' ? 'button' : 'tab';
 
 const VARIANTS = {
   header: { track: 'gradientSurface', thumb: 'onGradient', text: 'onGradient', selectedText: 'onTier' },
@@ -44,7 +47,7 @@ export function SegmentedControl<Value extends string>({
           return (
             <Touchable
               key={value}
-              role="tab"
+              role={SEGMENT_ROLE}
               aria-selected={isSelected}
               onPress={() => onSelect(value)}
               style={styles.segment}

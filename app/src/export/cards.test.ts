@@ -3,12 +3,12 @@ import { generateEvaluation } from '@rankshape/dev/scenarios/generatedData';
 import { FILMS, FLATS, LONGEST_TEXT } from '@rankshape/dev/scenarios/sampleData';
 import { buildEvaluation, buildParticipants, buildRubric } from '@rankshape/dev/testing/factories';
 import { buildCards } from './cards';
-import { buildOwnerResults } from './exportResults';
+import { buildOwnerExportResults } from './exportResults';
 import { computeSectionHeight, TIER_SECTION } from './tierListLayout';
 
 const generateResults = (participantCount) =>
-  buildOwnerResults(generateEvaluation({ participantCount, categoryCount: 6 }));
-const buildTopFive = (sample) => buildCards(buildOwnerResults(sample), 'topFive')[0];
+  buildOwnerExportResults(generateEvaluation({ participantCount, categoryCount: 6 }));
+const buildTopFive = (sample) => buildCards(buildOwnerExportResults(sample), 'topFive')[0];
 const getChipNames = (card) =>
   card.body.sections
     .flatMap((section) => section.lines)
@@ -17,7 +17,7 @@ const getChipNames = (card) =>
 test.each(['topFive', 'tierList'])('builds no %s card without a rated participant', (kind) => {
   const evaluation = buildEvaluation({ participants: buildParticipants({ Alpha: [] }) });
 
-  expect(buildCards(buildOwnerResults({ evaluation, rubric: buildRubric() }), kind)).toEqual([]);
+  expect(buildCards(buildOwnerExportResults({ evaluation, rubric: buildRubric() }), kind)).toEqual([]);
 });
 
 describe('top five', () => {
@@ -58,7 +58,7 @@ describe('top five', () => {
 
 describe('tier list', () => {
   test('shows all five tiers of a short list on one card', () => {
-    const cards = buildCards(buildOwnerResults(FLATS), 'tierList');
+    const cards = buildCards(buildOwnerExportResults(FLATS), 'tierList');
 
     expect(cards.map((card) => card.body.sections.map((section) => section.tier).join(''))).toEqual([
       'SABCD',
@@ -66,7 +66,7 @@ describe('tier list', () => {
   });
 
   test('counts the unrated participants in the footnote', () => {
-    expect(buildCards(buildOwnerResults(FLATS), 'tierList')[0].footnote).toBe('1 not rated');
+    expect(buildCards(buildOwnerExportResults(FLATS), 'tierList')[0].footnote).toBe('1 not rated');
   });
 
   test.each([20, 150, 1000])('lists each of %i participants once, in rank order', (participantCount) => {

@@ -3,11 +3,11 @@ import { buildVoteCache } from '@rankshape/dev/testing/sharingFactories';
 import Papa from 'papaparse';
 import { computeGroupSummary } from '../sharing/groupSummary';
 import { buildCsvFile } from './csv';
-import { buildGroupResults, buildOwnerResults } from './exportResults';
+import { buildGroupExportResults, buildOwnerExportResults } from './exportResults';
 
 function buildOwnerFile(valuesByName, rubric = buildRubric()) {
   const evaluation = buildEvaluation({ participants: buildParticipants(valuesByName) });
-  return buildCsvFile(buildOwnerResults({ evaluation, rubric }));
+  return buildCsvFile(buildOwnerExportResults({ evaluation, rubric }));
 }
 
 const parseRows = (file) => Papa.parse(file.content).data;
@@ -32,7 +32,7 @@ test('writes the category means of the group under a group header', () => {
   const evaluation = buildEvaluation({ participants: buildParticipants({ Alpha: [1, 1, 1] }) });
   const group = computeGroupSummary(rubric.categories, evaluation.participants, buildVoteCache());
 
-  expect(parseRows(buildCsvFile(buildGroupResults({ evaluation, rubric }, group)))).toEqual([
+  expect(parseRows(buildCsvFile(buildGroupExportResults({ evaluation, rubric }, group)))).toEqual([
     ['Rank', 'Name', 'Group score', 'Tier', 'Taste', 'Value', 'Service'],
     ['1', 'Alpha', '80', 'A', '8', '8', '8'],
   ]);

@@ -1,4 +1,10 @@
-import { rankParticipants, type Category, type RankedEntry, type RatedParticipant } from '@rankshape/core';
+import {
+  rankParticipants,
+  toMeanEntries,
+  type Category,
+  type RankedEntry,
+  type RatedParticipant,
+} from '@rankshape/core';
 import type { GroupSummary } from '../sharing/groupSummary';
 import type { EvaluationWithRubric } from '../store/selectors';
 import { getText } from '../translations/getText';
@@ -20,7 +26,7 @@ export interface ExportResults {
   entries: ExportEntry[];
 }
 
-export function buildOwnerResults({ evaluation, rubric }: EvaluationWithRubric): ExportResults {
+export function buildOwnerExportResults({ evaluation, rubric }: EvaluationWithRubric): ExportResults {
   return {
     title: evaluation.title,
     rubricName: rubric.name,
@@ -31,7 +37,7 @@ export function buildOwnerResults({ evaluation, rubric }: EvaluationWithRubric):
   };
 }
 
-export function buildGroupResults(
+export function buildGroupExportResults(
   { evaluation, rubric }: EvaluationWithRubric,
   group: GroupSummary,
 ): ExportResults {
@@ -41,10 +47,7 @@ export function buildGroupResults(
     categories: rubric.categories,
     source: 'group',
     sourceLabel: getText('export.card.groupSource', { count: group.voteCount }),
-    entries: group.results.map((result) => ({
-      ...result,
-      participant: { ...result.participant, ratings: result.categoryMeans },
-    })),
+    entries: toMeanEntries(group.results),
   };
 }
 

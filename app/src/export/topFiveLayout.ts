@@ -1,6 +1,5 @@
 import { computeRadarLayout, type Category, type RadarLayout } from '@rankshape/core';
-import { describePartialRating, joinDetails } from '../translations/descriptions';
-import { getText } from '../translations/getText';
+import { describeScoreDetails } from '../translations/descriptions';
 import { CARD_BODY_WIDTH, CARD_FRAME } from './cardFrameLayout';
 import type { ExportEntry } from './exportResults';
 import { equalizeFontSizes, fitName, fitText, type FittedName, type SizedText } from './fitText';
@@ -61,10 +60,7 @@ export function computeTopFiveLayout(
   bodyHeight: number,
 ): TopFiveLayout {
   const rows = ratedEntries.slice(0, TOP_ENTRY_COUNT).map((entry) => {
-    const detail = joinDetails(
-      entry.isTied && getText('score.tied'),
-      describePartialRating(entry.ratedCategoryCount, categories.length),
-    );
+    const detail = describeScoreDetails(entry, categories.length);
     return { ...fitName(entry.participant.name, detail, NAME_CONSTRAINTS), entry };
   });
   return {

@@ -2,7 +2,10 @@ import type { ReactElement } from 'react';
 import { getText } from '../translations/getText';
 import { Dialog, type DialogProps } from './Dialog';
 
-interface ConfirmDialogProps extends Pick<DialogProps, 'icon' | 'title' | 'message' | 'children'> {
+interface ConfirmDialogProps extends Pick<
+  DialogProps,
+  'icon' | 'title' | 'message' | 'children' | 'hasTextField'
+> {
   confirmLabel: string;
   cancelLabel?: string;
   isConfirmDisabled?: boolean;

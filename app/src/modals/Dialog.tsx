@@ -5,8 +5,8 @@ import { AppText } from '../components/AppText';
 import { Button, type ButtonProps } from '../components/Button';
 import type { IconName } from '../components/Icon';
 import { IconTile, type Tone } from '../components/IconTile';
-import { useAnnouncement } from '../hooks/useAnnouncement';
 import { ModalLayer } from './ModalLayer';
+import { ModalTitle } from './ModalTitle';
 
 export interface DialogProps {
   icon: IconName;
@@ -18,6 +18,7 @@ export interface DialogProps {
   onDismiss: () => void;
   /** Content between the message and the buttons. */
   children?: ReactNode;
+  hasTextField?: boolean;
 }
 
 /** Open while mounted. The content scrolls, and the buttons stay visible. */
@@ -29,14 +30,14 @@ export function Dialog({
   buttons,
   onDismiss,
   children,
+  hasTextField = false,
 }: DialogProps): ReactElement {
   const scrollViewRef = useRef<ScrollView>(null);
   const isKeyboardVisible = useKeyboardState((state) => state.isVisible);
-  useAnnouncement(title);
 
   // The keyboard shrinks the scroll view, and a text field is the last of its content.
   function revealTextField(): void {
-    if (isKeyboardVisible) scrollViewRef.current?.scrollToEnd({ animated: false });
+    if (hasTextField && isKeyboardVisible) scrollViewRef.current?.scrollToEnd({ animated: false });
   }
 
   return (
@@ -50,9 +51,7 @@ export function Dialog({
         contentContainerStyle={styles.content}
       >
         <IconTile name={icon} tone={tone} />
-        <AppText role="heading" variant="title">
-          {title}
-        </AppText>
+        <ModalTitle key={title}>{title}</ModalTitle>
         <AppText color="textSecondary">{message}</AppText>
         {children}
       </ScrollView>

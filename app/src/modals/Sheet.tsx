@@ -1,12 +1,11 @@
 import type { ReactElement, ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { AppText } from '../components/AppText';
 import { IconButton } from '../components/IconButton';
-import { useAnnouncement } from '../hooks/useAnnouncement';
 import { MAX_PINNED_FONT_SCALE, SCREEN_PADDING } from '../theme';
 import { getText } from '../translations/getText';
 import { ModalLayer } from './ModalLayer';
+import { ModalTitle } from './ModalTitle';
 
 interface SheetProps {
   title: string;
@@ -19,18 +18,12 @@ interface SheetProps {
 /** A bottom sheet with scrolling content. Open while mounted. */
 export function Sheet({ title, onDismiss, listHeight, children }: SheetProps): ReactElement {
   const insets = useSafeAreaInsets();
-  useAnnouncement(title);
   return (
     <ModalLayer variant="sheet" onDismiss={onDismiss}>
       <View style={styles.titleRow}>
-        <AppText
-          role="heading"
-          variant="title"
-          maxFontSizeMultiplier={MAX_PINNED_FONT_SCALE}
-          style={styles.title}
-        >
+        <ModalTitle key={title} maxFontSizeMultiplier={MAX_PINNED_FONT_SCALE} style={styles.title}>
           {title}
-        </AppText>
+        </ModalTitle>
         <IconButton variant="muted" icon="close" label={getText('common.close')} onPress={onDismiss} />
       </View>
       {listHeight ? (

@@ -14,7 +14,8 @@ interface SnackbarContent {
   action?: { label: string; onPress: () => void };
 }
 
-type ShowSnackbar = (content: SnackbarContent) => void;
+/** Null dismisses the current snackbar. */
+type ShowSnackbar = (content: SnackbarContent | null) => void;
 
 const ShowSnackbarContext = createContext<ShowSnackbar>(() => undefined);
 

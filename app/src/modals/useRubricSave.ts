@@ -34,7 +34,7 @@ export interface RubricSave {
   isFromEvaluation: boolean;
   /** The question that awaits the user's answer. */
   step: SaveStep | null;
-  /** Requires a valid draft. An unused rubric is saved without a question. */
+  /** Requires a valid draft. An unused rubric is saved without a confirmation dialog. */
   startSave: () => void;
   chooseMode: (mode: SaveMode) => void;
   commitSave: (mode: SaveMode) => void;

@@ -26,8 +26,13 @@ export function useParticipantNavigation(evaluationId: string): ParticipantNavig
 
   function openNewParticipant(): void {
     const { participants } = getEvaluationWithRubric(store.getState(), evaluationId).evaluation;
-    if (participants.length < MAX_PARTICIPANT_COUNT) openParticipant(services.random.createId());
-    else showSnackbar({ message: getText('participants.limitReached', { max: MAX_PARTICIPANT_COUNT }) });
+    if (participants.length >= MAX_PARTICIPANT_COUNT) {
+      showSnackbar({ message: getText('participants.limitReached', { max: MAX_PARTICIPANT_COUNT }) });
+      return;
+    }
+    // A pending Undo could otherwise reach the limit before the new participant is saved.
+    showSnackbar(null);
+    openParticipant(services.random.createId());
   }
 
   return { openParticipant, openNewParticipant };

@@ -6,7 +6,6 @@ export interface TextFile {
 }
 
 export interface PickedFile {
-  name: string;
   sizeBytes: number;
   readText(): Promise<string>;
 }

@@ -1,4 +1,4 @@
-import { buildSharedPayload } from '../../../dev/emulators/ballotFactories';
+import { buildSharedPayload } from '@rankshape/dev/emulators/ballotFactories';
 import {
   createShare,
   extractPageData,
@@ -7,11 +7,11 @@ import {
   readVotes,
   submitVote,
   submitVotes,
-} from '../../../dev/emulators/client';
-import { setIntegerField } from '../../../dev/emulators/firestoreRest';
-import { FIRESTORE_PORT, FUNCTIONS_PORT } from '../../../dev/emulators/settings';
-import { forwardRequest, sendResponse, startTestServer } from '../../../dev/emulators/testServer';
-import { createEmulatorVotingService } from '../../../dev/emulators/votingService';
+} from '@rankshape/dev/emulators/client';
+import { setIntegerField } from '@rankshape/dev/emulators/firestoreRest';
+import { FIRESTORE_PORT, FUNCTIONS_PORT } from '@rankshape/dev/emulators/settings';
+import { forwardRequest, sendResponse, startTestServer } from '@rankshape/dev/emulators/testServer';
+import { createEmulatorVotingService } from '@rankshape/dev/emulators/votingService';
 import { VOTE_PAGE_SIZE } from './firebaseVotingService';
 
 const service = createEmulatorVotingService();

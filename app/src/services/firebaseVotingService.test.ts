@@ -1,8 +1,8 @@
 import { REQUEST_TIMEOUT_MS } from '@rankshape/core';
 import { getApps } from 'firebase/app';
-import { buildSharedPayload } from '../../../dev/emulators/ballotFactories';
-import { sendResponse, startTestServer } from '../../../dev/emulators/testServer';
-import { createEmulatorVotingService } from '../../../dev/emulators/votingService';
+import { buildSharedPayload } from '@rankshape/dev/emulators/ballotFactories';
+import { sendResponse, startTestServer } from '@rankshape/dev/emulators/testServer';
+import { createEmulatorVotingService } from '@rankshape/dev/emulators/votingService';
 
 const shareId = 'a'.repeat(64);
 const shareSecret = 'b'.repeat(64);

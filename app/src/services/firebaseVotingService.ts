@@ -111,7 +111,7 @@ async function readVotePage(
 export function createFirebaseVotingService(config: FirebaseConfig): VotingService {
   let clients: FirebaseClients | undefined;
 
-  async function sendRequest<Result>(
+  async function sendWithTimeout<Result>(
     request: (clients: FirebaseClients) => Promise<Result>,
   ): Promise<Result> {
     let timeoutId: ReturnType<typeof setTimeout> | undefined;
@@ -137,7 +137,7 @@ export function createFirebaseVotingService(config: FirebaseConfig): VotingServi
     request: object,
     responseSchema: z.ZodMiniType<Response>,
   ): Promise<Response> {
-    return sendRequest(async ({ functions }) => {
+    return sendWithTimeout(async ({ functions }) => {
       const { data } = await httpsCallable(functions, functionName)(request);
       return responseSchema.parse(data);
     });
@@ -148,7 +148,7 @@ export function createFirebaseVotingService(config: FirebaseConfig): VotingServi
     const votesById = new Map<string, Vote>();
     let cursor: VoteCursor = [afterRevision];
     for (;;) {
-      const page = await sendRequest(({ firestore }) => readVotePage(firestore, shareId, cursor));
+      const page = await sendWithTimeout(({ firestore }) => readVotePage(firestore, shareId, cursor));
       for (const { revision, ...vote } of page) {
         votesById.set(vote.id, vote);
         cursor = [revision, vote.id];
@@ -163,7 +163,7 @@ export function createFirebaseVotingService(config: FirebaseConfig): VotingServi
     closeShare: (request) => callFunction('closeShare', request, emptyResponseSchema),
     reopenShare: (request) => callFunction('reopenShare', request, emptyResponseSchema),
     deleteAll: (request) => callFunction('deleteAll', request, emptyResponseSchema),
-    fetchShare: (shareId) => sendRequest(({ firestore }) => readShare(firestore, shareId)),
+    fetchShare: (shareId) => sendWithTimeout(({ firestore }) => readShare(firestore, shareId)),
     fetchVotes,
     getVoterUrl: (linkId) => new URL(`/v/${linkId}`, config.voterOrigin).href,
   };

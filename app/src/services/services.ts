@@ -1,3 +1,4 @@
+import type { HostInstance } from 'react-native';
 import type { FileService } from './fileService';
 import type { ImageCapture, PhotoLibrary } from './imageServices';
 import type { VotingService } from './votingService';
@@ -27,12 +28,12 @@ export interface Haptics {
   playLightImpact(): void;
 }
 
-/** Hands text and addresses to the operating system. */
 export interface SystemService {
   copyText(text: string): Promise<void>;
   shareText(text: string): Promise<void>;
   openUrl(url: string): Promise<void>;
   openSettings(): Promise<void>;
+  setAccessibilityFocus(view: HostInstance): void;
 }
 
 /** What only a device or a server provides. An entry point passes its implementations to `App`. */

@@ -1,4 +1,13 @@
-import type { ServiceErrorReason, SharedPayload, VoteValues } from '@rankshape/core';
+import type {
+  CreateShareRequest,
+  CreateShareResponse,
+  DeleteAllRequest,
+  OwnerRequest,
+  ServiceErrorReason,
+  SharedPayload,
+  UpdateShareRequest,
+  VoteValues,
+} from '@rankshape/core';
 
 /** `unreachable` covers a timeout, a network failure and any response that is not the service's own. */
 export type VotingErrorReason = ServiceErrorReason | 'unreachable';
@@ -11,11 +20,6 @@ export class VotingError extends Error {
     this.name = 'VotingError';
     this.reason = reason;
   }
-}
-
-export interface ShareCredentials {
-  shareId: string;
-  shareSecret: string;
 }
 
 export interface RemoteShare {
@@ -35,15 +39,12 @@ export interface Vote {
 
 /** Every method rejects with a `VotingError`, and each request times out after `REQUEST_TIMEOUT_MS`. */
 export interface VotingService {
-  createShare(request: {
-    shareSecret: string;
-    sharedPayload: SharedPayload;
-  }): Promise<{ shareId: string; linkId: string }>;
-  updateShare(request: ShareCredentials & { sharedPayload: SharedPayload }): Promise<void>;
-  closeShare(request: ShareCredentials): Promise<void>;
-  reopenShare(request: ShareCredentials): Promise<void>;
+  createShare(request: CreateShareRequest): Promise<CreateShareResponse>;
+  updateShare(request: UpdateShareRequest): Promise<void>;
+  closeShare(request: OwnerRequest): Promise<void>;
+  reopenShare(request: OwnerRequest): Promise<void>;
   /** Takes at most `MAX_SECRETS_PER_REQUEST` secrets. */
-  deleteAll(request: { shareSecrets: string[] }): Promise<void>;
+  deleteAll(request: DeleteAllRequest): Promise<void>;
   /** Reads one document. Rejects with `share-not-found` only when Firestore reports it as missing. */
   fetchShare(shareId: string): Promise<RemoteShare>;
   /** Reads every page of the votes whose revision is greater than `afterRevision`. */

@@ -37,6 +37,9 @@ async function deleteBatch(runtime: Runtime, voting: VotingService, shares: Dele
   // Evaluated before the request, since the server may delete at any time during it.
   const finalShares = shares.filter(isDeletionFinal);
   await voting.deleteAll({ shareSecrets: shares.map((share) => share.shareSecret) });
+  runtime.store.setState((state) => ({
+    deletedRecordIds: [...state.deletedRecordIds, ...shares.map(({ id }) => id)],
+  }));
   commitChanges(
     runtime,
     finalShares.map(({ id }) => ({ collection: 'shares', removedId: id })),

@@ -25,7 +25,7 @@ test('reads the cache once, on demand', async () => {
   expect(services.storage.readKeys.filter((key) => key === CACHE_KEY)).toHaveLength(1);
 });
 
-test('ignores a read that Delete all data and a restore overtake', async () => {
+test('ignores a read that is stale after Delete all data and a restore', async () => {
   const { evaluations } = runtime.store.getState();
   const load = loadVoteCache(runtime, 'e1');
 

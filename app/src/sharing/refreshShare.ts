@@ -29,7 +29,7 @@ function saveVotes(runtime: Runtime, share: ActiveShare, remoteShare: RemoteShar
 }
 
 function isRecordCurrent(share: ActiveShare, { open, sharedPayload }: RemoteShare): boolean {
-  if (share.isGone || share.lastSyncedAt === null) return false;
+  if (share.isGone) return false;
   const isRecent = Math.abs(Date.now() - Date.parse(share.lastSyncedAt)) < SYNC_TIME_RESOLUTION_MS;
   return isRecent && share.open === open && isEqual(share.sharedPayload, sharedPayload);
 }

@@ -16,6 +16,10 @@ export type SharingFailure =
 /** An action whose share was deleted in the meantime has nothing left to do, and its outcome is "ok". */
 export type SharingOutcome = 'ok' | SharingFailure;
 
+export function isConnectionFailure(outcome: SharingOutcome): boolean {
+  return outcome === 'offline' || outcome === 'unreachable';
+}
+
 function toFailure(error: unknown): SharingFailure {
   if (!(error instanceof VotingError) || error.reason === 'unreachable') return 'unreachable';
   return error.reason === 'share-not-found' ? 'gone' : 'rejected';

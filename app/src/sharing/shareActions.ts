@@ -8,6 +8,7 @@ import type { SharingOutcome } from './sendRequest';
 import { sendShareRequest, updateActiveShare } from './sendShareRequest';
 import { findPayloadFailure, toSharedPayload } from './sharedPayload';
 import { findActiveShare, findPendingShare, findUnreadableCache } from './shareSelectors';
+import { toDetachedShare } from './toDetachedShare';
 import { discardVotes } from './voteCacheActions';
 
 /** Uploads the current snapshot. The service keeps the votes and `open`. */
@@ -72,8 +73,7 @@ export function deleteEvaluationWithShare(
   const state = runtime.store.getState();
   const share = findActiveShare(state, evaluationId) ?? findPendingShare(state, evaluationId);
   if (share?.status === 'active' && shouldKeepSharedCopy) {
-    const { id, shareSecret } = share;
-    commitChanges(runtime, [{ collection: 'shares', record: { id, shareSecret, status: 'detached' } }]);
+    commitChanges(runtime, [{ collection: 'shares', record: toDetachedShare(share) }]);
   } else if (share) {
     void queueShareDeletion(runtime, share);
   }

@@ -1,20 +1,20 @@
 import type { UnreadableRecord } from '../storage/records';
 import type { ActiveShare, PendingShare } from '../storage/shareRecord';
-import type { AppState } from '../store/runtime';
+import type { StoreState } from '../store/runtime';
 
-export function findActiveShare(state: AppState, evaluationId: string): ActiveShare | undefined {
+export function findActiveShare(state: StoreState, evaluationId: string): ActiveShare | undefined {
   return Object.values(state.shares)
     .filter((share) => share.status === 'active')
     .find((share) => share.evaluationId === evaluationId);
 }
 
-export function findPendingShare(state: AppState, evaluationId: string): PendingShare | undefined {
+export function findPendingShare(state: StoreState, evaluationId: string): PendingShare | undefined {
   return Object.values(state.shares)
     .filter((share) => share.status === 'pending')
     .find((share) => share.evaluationId === evaluationId);
 }
 
-export function findUnreadableCache(state: AppState, evaluationId: string): UnreadableRecord | undefined {
+export function findUnreadableCache(state: StoreState, evaluationId: string): UnreadableRecord | undefined {
   return state.unreadableRecords.find(
     ({ collection, id }) => collection === 'voteCaches' && id === evaluationId,
   );

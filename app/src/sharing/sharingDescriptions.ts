@@ -16,7 +16,7 @@ export function formatTimestamp(timestamp: string): string {
   return timeFormat.format(new Date(timestamp));
 }
 
-export function describeSyncTime(syncedAt: string | null | undefined): string {
+export function describeSyncTime(syncedAt: string | undefined): string {
   return syncedAt
     ? getText('group.lastSynced', { time: formatTimestamp(syncedAt) })
     : getText('group.neverSynced');

@@ -1,5 +1,5 @@
 import type { StoreApi } from 'zustand/vanilla';
-import type { AppState } from '../store/runtime';
+import type { StoreState } from '../store/runtime';
 import type { SharingOutcome } from './sendRequest';
 
 /** In-memory bookkeeping that no screen renders. */
@@ -11,7 +11,7 @@ export interface SharingState {
   latestDeletionRun: Promise<void>;
 }
 
-export function createSharingState(store: StoreApi<AppState>): SharingState {
+export function createSharingState(store: StoreApi<StoreState>): SharingState {
   const loadedEvaluationIds = new Set<string>();
   // Storage lags behind the store, so a read could return a vote cache that has already been removed.
   store.subscribe((state, previousState) => {

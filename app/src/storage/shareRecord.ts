@@ -28,7 +28,7 @@ export const shareRecordSchema = z.discriminatedUnion('status', [
     isGone: z.boolean(),
     /** The server's snapshot, as last uploaded or read. */
     sharedPayload: sharedPayloadSchema,
-    lastSyncedAt: z.nullable(timestampSchema),
+    lastSyncedAt: timestampSchema,
   }),
   z.object({ ...identityFields, status: z.literal('detached') }),
   z.object({

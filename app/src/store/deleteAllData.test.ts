@@ -121,7 +121,7 @@ test('reports temporary files that remain, and deletes the rest', async () => {
   expect(voting.shares.size).toBe(0);
 });
 
-test('a pending write does not bring data back', async () => {
+test('discards a pending write', async () => {
   const { runtime, storage } = await launchApp();
   updateEvaluationText(runtime, 'e1', { title: 'Edited', note: '' });
 
@@ -131,7 +131,7 @@ test('a pending write does not bring data back', async () => {
   expect(await storage.getAllKeys()).toEqual(FRESH_INSTALL_KEYS);
 });
 
-test('a vote cache that is being read does not come back', async () => {
+test('discards a pending vote cache read', async () => {
   const { runtime } = await launchApp();
 
   await Promise.all([loadVoteCache(runtime, 'e1'), deleteAllData(runtime)]);

@@ -1,7 +1,7 @@
 import { createContext, useContext, useState } from 'react';
 import { useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
-import type { AppState, Runtime } from './runtime';
+import type { StoreState, Runtime } from './runtime';
 import { findEvaluationWithRubric, getEvaluationWithRubric, type EvaluationWithRubric } from './selectors';
 
 export const RuntimeContext = createContext<Runtime | null>(null);
@@ -13,7 +13,7 @@ export function useRuntime(): Runtime {
 }
 
 /** Re-renders when the result of `selector` differs by shallow comparison. */
-export function useAppStore<T>(selector: (state: AppState) => T): T {
+export function useAppStore<T>(selector: (state: StoreState) => T): T {
   return useStore(useRuntime().store, useShallow(selector));
 }
 

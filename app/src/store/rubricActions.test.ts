@@ -4,10 +4,8 @@ import {
   buildParticipants,
   buildRubric,
 } from '@rankshape/dev/testing/factories';
-import { createTestServices } from '@rankshape/dev/testing/testServices';
-import { loadRecords } from '../storage/loadRecords';
+import { loadOfflineRuntime, reloadRecords } from '@rankshape/dev/testing/offlineRuntime';
 import { createRubric, deleteRubric, saveAsNewRubric, updateRubric } from './rubricActions';
-import { loadRuntime } from './runtime';
 
 const CATEGORIES = buildCategories([1, 2, 3, 4]);
 const RATINGS = { c1: 0, c2: 6, c3: 7, c4: 8 };
@@ -18,15 +16,9 @@ const EVALUATIONS = ['e1', 'e2'].map((id) =>
 );
 
 async function createRuntime(evaluations = EVALUATIONS) {
-  const runtime = await loadRuntime(createTestServices({ rubrics: [RUBRIC], evaluations }));
-  await runtime.writeQueue.flushChanges();
+  const runtime = await loadOfflineRuntime({ rubrics: [RUBRIC], evaluations });
   runtime.services.storage.writtenKeys.length = 0;
   return runtime;
-}
-
-async function reloadRecords(runtime) {
-  await runtime.writeQueue.flushChanges();
-  return loadRecords(runtime.services.storage);
 }
 
 /** Returns the stored categories and ratings of `e1` and `e2`. */

@@ -10,17 +10,17 @@ import {
 } from '@rankshape/core';
 import type { RecordChange } from '../storage/records';
 import { commitChanges } from './commitChanges';
-import type { AppState, Runtime } from './runtime';
+import type { StoreState, Runtime } from './runtime';
 import { getEvaluationsUsingRubric, getEvaluationWithRubric, hasUnreadableEvaluation } from './selectors';
 import { createTimestamps, getCurrentTimestamp } from './timestamps';
 
-export function getRubric(state: AppState, rubricId: string): Rubric {
+export function getRubric(state: StoreState, rubricId: string): Rubric {
   const rubric = state.rubrics[rubricId];
   if (!rubric) throw new RangeError(`rubricId must identify a loaded rubric, received ${rubricId}`);
   return rubric;
 }
 
-export function getRubricNames(state: AppState): string[] {
+export function getRubricNames(state: StoreState): string[] {
   return Object.values(state.rubrics).map((rubric) => rubric.name);
 }
 

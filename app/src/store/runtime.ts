@@ -6,14 +6,16 @@ import { loadRecords, type LoadedRecords } from '../storage/loadRecords';
 import { createWriteQueue, type WriteQueue } from '../storage/writeQueue';
 import { initializeSeenStarters } from './seenStarters';
 
-export interface AppState extends LoadedRecords {
+export interface StoreState extends LoadedRecords {
   hasWriteFailure: boolean;
+  /** Share records whose deletion the service confirmed, including those that stay queued for a second attempt. */
+  deletedRecordIds: string[];
 }
 
 /** The first argument of every action. */
 export interface Runtime {
   services: Services;
-  store: StoreApi<AppState>;
+  store: StoreApi<StoreState>;
   writeQueue: WriteQueue;
   sharing: SharingState;
 }
@@ -21,7 +23,7 @@ export interface Runtime {
 /** Loads the stored data. Rejects when storage cannot be listed. */
 export async function loadRuntime(services: Services): Promise<Runtime> {
   const records = await loadRecords(services.storage);
-  const store = createStore<AppState>(() => ({ ...records, hasWriteFailure: false }));
+  const store = createStore<StoreState>(() => ({ ...records, hasWriteFailure: false, deletedRecordIds: [] }));
   const writeQueue = createWriteQueue(services.storage, (isStored) =>
     store.setState({ hasWriteFailure: !isStored }),
   );

@@ -1,6 +1,6 @@
 import { STARTERS } from '@rankshape/core';
 import { commitChanges } from './commitChanges';
-import type { AppState, Runtime } from './runtime';
+import type { StoreState, Runtime } from './runtime';
 
 const PREFERENCES_ID = 'default';
 
@@ -19,7 +19,7 @@ export function initializeSeenStarters(runtime: Runtime): void {
   );
 }
 
-export function isStarterNew(state: AppState, starterKey: string): boolean {
+export function isStarterNew(state: StoreState, starterKey: string): boolean {
   const preferences = state.preferences[PREFERENCES_ID];
   return preferences !== undefined && !preferences.seenStarterKeys.includes(starterKey);
 }

@@ -1,5 +1,5 @@
 import type { Evaluation, Rubric } from '@rankshape/core';
-import type { AppState } from './runtime';
+import type { StoreState } from './runtime';
 
 export interface EvaluationWithRubric {
   evaluation: Evaluation;
@@ -7,7 +7,7 @@ export interface EvaluationWithRubric {
 }
 
 export function findEvaluationWithRubric(
-  state: AppState,
+  state: StoreState,
   evaluationId: string,
 ): EvaluationWithRubric | undefined {
   const evaluation = state.evaluations[evaluationId];
@@ -15,18 +15,18 @@ export function findEvaluationWithRubric(
   return evaluation && rubric && { evaluation, rubric };
 }
 
-export function getEvaluationWithRubric(state: AppState, evaluationId: string): EvaluationWithRubric {
+export function getEvaluationWithRubric(state: StoreState, evaluationId: string): EvaluationWithRubric {
   const result = findEvaluationWithRubric(state, evaluationId);
   if (!result)
     throw new RangeError(`evaluationId must identify a loaded evaluation, received ${evaluationId}`);
   return result;
 }
 
-export function getEvaluationsUsingRubric(state: AppState, rubricId: string): Evaluation[] {
+export function getEvaluationsUsingRubric(state: StoreState, rubricId: string): Evaluation[] {
   return Object.values(state.evaluations).filter((evaluation) => evaluation.rubricId === rubricId);
 }
 
 /** An unreadable evaluation may use any rubric, so no rubric is deleted while one exists. */
-export function hasUnreadableEvaluation(state: AppState): boolean {
+export function hasUnreadableEvaluation(state: StoreState): boolean {
   return state.unreadableRecords.some((record) => record.collection === 'evaluations');
 }

@@ -37,6 +37,17 @@ export function describePartialRating(ratedCategoryCount: number, categoryCount:
   return getText('score.partlyRated', { ratedCategoryCount, categoryCount });
 }
 
+/** Returns what qualifies a score, such as "Tied · 4 of 6 rated", or an empty string. */
+export function describeScoreDetails(
+  entry: { isTied: boolean; ratedCategoryCount: number },
+  categoryCount: number,
+): string {
+  return joinDetails(
+    entry.isTied && getText('score.tied'),
+    describePartialRating(entry.ratedCategoryCount, categoryCount),
+  );
+}
+
 /** Returns "Rank 3", or null for an unranked participant. */
 export function describeRank(rank: number | null): string | null {
   return rank === null ? null : getText('score.rank', { rank });

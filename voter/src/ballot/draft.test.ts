@@ -1,4 +1,4 @@
-import { buildSharedPayload } from '../../../dev/emulators/ballotFactories';
+import { buildSharedPayload } from '@rankshape/dev/emulators/ballotFactories';
 import {
   buildVote,
   countUnanswered,

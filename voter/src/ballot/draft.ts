@@ -3,7 +3,6 @@ import {
   normalizeText,
   type Category,
   type NamedParticipant,
-  type RatedParticipant,
   type Ratings,
   type SharedPayload,
   type VoteValues,
@@ -103,10 +102,6 @@ export function buildVote({ categories, participants }: SharedPayload, draft: Dr
       participants.map(({ id }) => [id, getEffectiveRatings(categories, getAnswers(draft, id))]),
     ),
   };
-}
-
-export function attachRatings(participants: NamedParticipant[], values: VoteValues): RatedParticipant[] {
-  return participants.map((participant) => ({ ...participant, ratings: values[participant.id] ?? {} }));
 }
 
 /** Returns whether submitting `draft` would change the nickname or a rating of `submittedVote`. */

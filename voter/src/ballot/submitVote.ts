@@ -15,7 +15,6 @@ function getSubmitResult(body: CallableResponse): SubmitResult {
   if (body.result !== undefined) return 'accepted';
   switch (body.error?.details?.reason) {
     case 'voting-closed':
-    case 'share-not-found':
       return 'closed';
     case 'vote-limit-reached':
       return 'full';

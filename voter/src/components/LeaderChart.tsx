@@ -1,6 +1,11 @@
-import { findLeader, getRatingValues, type SharedPayload, type VoteValues } from '@rankshape/core';
+import {
+  attachRatings,
+  findLeader,
+  getRatingValues,
+  type SharedPayload,
+  type VoteValues,
+} from '@rankshape/core';
 import type { VNode } from 'preact';
-import { attachRatings } from '../ballot/draft';
 import { messages } from '../translations/messages';
 import { describeRatings, RadarChart } from './RadarChart';
 import { useRadarLayout } from './useRadarLayout';

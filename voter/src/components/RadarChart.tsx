@@ -8,11 +8,11 @@ import {
   getValuePoints,
   type Category,
   type RadarLabel,
+  type RadarLayout,
   type Ratings,
 } from '@rankshape/core';
 import type { VNode } from 'preact';
 import { formatMessage, messages } from '../translations/messages';
-import type { SizedRadarLayout } from './useRadarLayout';
 import './RadarChart.css';
 
 type RadarValues = (number | null)[];
@@ -83,7 +83,7 @@ interface RadarChartProps {
   values: RadarValues;
   description: string;
   /** Without a layout the chart has no labels, and CSS sets its size. */
-  layout?: SizedRadarLayout;
+  layout?: RadarLayout;
 }
 
 export function RadarChart({ values, description, layout }: RadarChartProps): VNode {

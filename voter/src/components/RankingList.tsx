@@ -1,4 +1,5 @@
 import {
+  attachRatings,
   getRatingValues,
   rankParticipants,
   type Category,
@@ -9,7 +10,6 @@ import {
   type VoteValues,
 } from '@rankshape/core';
 import type { VNode } from 'preact';
-import { attachRatings } from '../ballot/draft';
 import { formatMessage, messages } from '../translations/messages';
 import { MiniRadar } from './RadarChart';
 import { Score } from './Score';

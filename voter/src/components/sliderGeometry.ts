@@ -1,4 +1,4 @@
-import { MAX_RATING, RATING_STEP } from '@rankshape/core';
+import { MAX_RATING, roundToRatingStep } from '@rankshape/core';
 
 /** The horizontal range of the thumb's center, in viewport pixels. */
 export interface TrackBounds {
@@ -15,7 +15,7 @@ const MIN_DRAG_RATIO = 1.5;
 
 export function getRatingAtPosition(clientX: number, track: TrackBounds): number {
   const fraction = Math.min(1, Math.max(0, (clientX - track.left) / track.width));
-  return Math.round((fraction * MAX_RATING) / RATING_STEP) * RATING_STEP;
+  return roundToRatingStep(fraction * MAX_RATING);
 }
 
 /** A press anywhere on the thumb selects `thumbRating`, although the thumb is wider than one step. */

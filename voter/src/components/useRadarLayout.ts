@@ -7,11 +7,6 @@ const MAX_CHART_WIDTH = 416;
 const HORIZONTAL_PADDING = 32;
 const MIN_CHART_HEIGHT = 150;
 
-export interface SizedRadarLayout extends RadarLayout {
-  width: number;
-  fontSize: number;
-}
-
 interface Viewport {
   width: number;
   height: number;
@@ -24,16 +19,16 @@ function measureViewport(): Viewport {
   return { width: clientWidth, height: clientHeight, isWide: matchMedia(WIDE_LAYOUT_QUERY).matches };
 }
 
-function computeSizedLayout(categories: Category[], viewport: Viewport): SizedRadarLayout {
+function computeSizedLayout(categories: Category[], viewport: Viewport): RadarLayout {
   const width = Math.min(MAX_CHART_WIDTH, viewport.width - HORIZONTAL_PADDING);
   const maxHeight = Math.max(MIN_CHART_HEIGHT, viewport.height * (viewport.isWide ? 0.42 : 0.28));
   const fontSize = viewport.isWide ? 13 : 12;
   const names = categories.map((category) => category.name);
-  return { ...computeRadarLayout(names, { width, maxHeight, fontSize }), width, fontSize };
+  return computeRadarLayout(names, { width, maxHeight, fontSize });
 }
 
 /** Returns the layout of a labeled chart that fits the step header at the current viewport size. */
-export function useRadarLayout(categories: Category[]): { layout: SizedRadarLayout; isWide: boolean } {
+export function useRadarLayout(categories: Category[]): { layout: RadarLayout; isWide: boolean } {
   const [viewport, setViewport] = useState(measureViewport);
 
   useEffect(() => {

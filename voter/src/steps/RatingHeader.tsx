@@ -1,9 +1,14 @@
-import { computeOverallScore, getRatingValues, type Ratings, type SharedPayload } from '@rankshape/core';
+import {
+  computeOverallScore,
+  getRatingValues,
+  type RadarLayout,
+  type Ratings,
+  type SharedPayload,
+} from '@rankshape/core';
 import type { VNode } from 'preact';
 import { PageHeading } from '../components/PageHeading';
 import { describeRatings, RadarChart } from '../components/RadarChart';
 import { Score } from '../components/Score';
-import type { SizedRadarLayout } from '../components/useRadarLayout';
 import { formatMessage, messages } from '../translations/messages';
 import './RatingHeader.css';
 
@@ -16,7 +21,7 @@ interface RatingHeaderProps {
   /** The participant's one-based position in the ballot. */
   position: number;
   ratings: Ratings;
-  radarLayout?: SizedRadarLayout;
+  radarLayout?: RadarLayout;
 }
 
 export function RatingHeader({ payload, name, position, ratings, radarLayout }: RatingHeaderProps): VNode {

@@ -1,5 +1,5 @@
 // These guards replace schemas because zod/mini, at 7 KB gzip, would put the page over its 25 KB budget.
-import { MAX_RATING, RATING_STEP } from '@rankshape/core';
+import { HEX_TOKEN_PATTERN, isValidRating } from '@rankshape/core';
 import type { Draft, SubmissionRecord } from '../ballot/draft';
 
 function isObject(value: unknown): value is Record<string, unknown> {
@@ -16,7 +16,7 @@ function isRecordOf(value: unknown, isItem: (item: unknown) => boolean): boolean
 
 function isRating(value: unknown): boolean {
   if (typeof value !== 'number') return value === null;
-  return value >= 0 && value <= MAX_RATING && value % RATING_STEP === 0;
+  return isValidRating(value);
 }
 
 function isRatings(value: unknown): boolean {
@@ -49,5 +49,5 @@ export function isSubmissionRecord(value: unknown): value is SubmissionRecord {
 }
 
 export function isVoterToken(value: unknown): value is string {
-  return isString(value) && /^[0-9a-f]{64}$/.test(value);
+  return isString(value) && HEX_TOKEN_PATTERN.test(value);
 }

@@ -4,7 +4,7 @@
   --surface-muted: #eef2f7;
   --border: #e2e8f0;
   /* Has the 3:1 contrast against --surface that WCAG requires of a control's outline. */
-  --control-border: #8492a6;
+  --control-border: #8593a8;
   --text: #0f172a;
   --text-secondary: #556377;
   --accent: #1d4ed8;
@@ -46,7 +46,7 @@
     --surface: #111a2e;
     --surface-muted: #1a2540;
     --border: #24314f;
-    --control-border: #71819e;
+    --control-border: #6b7c99;
     --text: #f1f5f9;
     --text-secondary: #9aa9c0;
     --accent: #7cb2ff;
@@ -55,7 +55,7 @@
     --primary-button: #2563eb;
     --danger: #fca5a5;
     --warning-surface: #33260a;
-    --warning-border: #5c4510;
+    --warning-border: #5c4410;
     --warning-text: #fde68a;
   }
 }

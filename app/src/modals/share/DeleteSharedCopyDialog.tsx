@@ -4,11 +4,8 @@ import { describeSyncTime } from '../../sharing/sharingDescriptions';
 import type { ActiveShare } from '../../storage/shareRecord';
 import { useRuntime } from '../../store/hooks';
 import { getText } from '../../translations/getText';
-import { ConfirmDialog } from '../ConfirmDialog';
-import { Dialog } from '../Dialog';
 import { useShowSnackbar } from '../SnackbarHost';
-import { FailureBanner } from './FailureBanner';
-import { useSharingAction } from './useSharingAction';
+import { KeepVotesDialog } from './KeepVotesDialog';
 
 interface DeleteSharedCopyDialogProps {
   share: ActiveShare;
@@ -33,55 +30,17 @@ export function DeleteSharedCopyDialog({
     );
   }
 
-  const [keepVotes, isStoringVotes, outcome] = useSharingAction(async () => {
-    const storeOutcome = await storeFinalVotes(runtime, share.evaluationId);
-    if (storeOutcome === 'ok') deleteCopy({ shouldKeepVotes: true });
-    return storeOutcome;
-  });
-
-  if (outcome === 'offline' || outcome === 'unreachable') {
-    return (
-      <ConfirmDialog
-        icon="wifi-off"
-        title={getText('deleteSharedCopy.cachedTitle')}
-        message={getText('deleteSharedCopy.cachedMessage', {
-          count: cachedVoteCount,
-          syncTime: describeSyncTime(share.lastSyncedAt),
-        })}
-        confirmLabel={getText('deleteSharedCopy.deleteAnyway')}
-        onConfirm={() => deleteCopy({ shouldKeepVotes: true })}
-        onCancel={onCancel}
-      >
-        <FailureBanner outcome={outcome} />
-      </ConfirmDialog>
-    );
-  }
   return (
-    <Dialog
-      icon="link-variant-off"
-      tone="danger"
+    <KeepVotesDialog
       title={getText('deleteSharedCopy.title')}
       message={getText('deleteSharedCopy.message')}
-      onDismiss={() => {
-        if (!isStoringVotes) onCancel();
-      }}
-      buttons={[
-        { label: getText('deleteSharedCopy.keepVotes'), onPress: keepVotes, isLoading: isStoringVotes },
-        {
-          label: getText('deleteSharedCopy.discardVotes'),
-          variant: 'dangerSecondary',
-          onPress: () => deleteCopy({ shouldKeepVotes: false }),
-          isDisabled: isStoringVotes,
-        },
-        {
-          label: getText('common.cancel'),
-          variant: 'secondary',
-          onPress: onCancel,
-          isDisabled: isStoringVotes,
-        },
-      ]}
-    >
-      <FailureBanner outcome={outcome} />
-    </Dialog>
+      cachedVotesMessage={getText('deleteSharedCopy.cachedMessage', {
+        count: cachedVoteCount,
+        syncTime: describeSyncTime(share.lastSyncedAt),
+      })}
+      storeVotes={() => storeFinalVotes(runtime, share.evaluationId)}
+      onConfirm={deleteCopy}
+      onCancel={onCancel}
+    />
   );
 }

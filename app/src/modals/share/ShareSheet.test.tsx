@@ -4,7 +4,7 @@ import { advanceTime, readStoredRecords, renderApp, restartApp } from '@rankshap
 import { renderDetailWithServices } from '@rankshape/dev/testing/sharingDriver';
 import { buildActiveShare, buildVote, buildVoteCache } from '@rankshape/dev/testing/sharingFactories';
 import { createSharedServices, createUnsharedServices } from '@rankshape/dev/testing/sharingServices';
-import { pressButtons } from '@rankshape/dev/testing/screenActions';
+import { getSegment, pressButtons } from '@rankshape/dev/testing/screenActions';
 import { screen } from '@testing-library/react-native';
 import QRCode from 'react-native-qrcode-svg';
 
@@ -170,8 +170,8 @@ describe('Delete shared copy', () => {
 
     await pressButtons(/^Delete shared copy/, 'Delete with votes');
 
-    expect(screen.queryByRole('tab', { name: 'Group' })).toBeNull();
-    expect(screen.getByRole('tab', { name: 'Participants' })).toBeSelected();
+    expect(screen.queryByRole(/^(tab|button)$/, { name: 'Group' })).toBeNull();
+    expect(getSegment('Participants')).toBeSelected();
   });
 
   describe('offline', () => {

@@ -41,7 +41,7 @@ export function ShareSheet({ evaluationId, onDismiss }: ShareSheetProps): ReactE
       />
     );
   }
-  if (share?.id === recordIdToDelete && !share.isGone) {
+  if (share && share.id === recordIdToDelete && !share.isGone) {
     return (
       <DeleteSharedCopyDialog
         share={share}

@@ -1,4 +1,4 @@
-import { MAX_PARTICIPANT_COUNT } from '@rankshape/core';
+import { hasExtraColumns, MAX_PARTICIPANT_COUNT } from '@rankshape/core';
 import { useMemo, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '../../components/Button';
@@ -88,7 +88,7 @@ export function AddListScreen({ navigation, route }: ScreenProps<'AddList'>): Re
               autoCorrect={false}
               contentStyle={styles.input}
             />
-            {/\S\t+\S/.test(text) && (
+            {hasExtraColumns(text) && (
               <FieldMessage color="textSecondary" message={getText('addList.firstColumn')} />
             )}
             <DuplicatesBanner rows={rows} onRemove={removeRows} />

@@ -1,7 +1,7 @@
 import { generateEvaluation } from '@rankshape/dev/scenarios/generatedData';
 import { buildEvaluation, buildParticipants, buildRubric } from '@rankshape/dev/testing/factories';
 import { readStoredRecords, renderApp } from '@rankshape/dev/testing/renderApp';
-import { pressButtons, selectWeight } from '@rankshape/dev/testing/screenActions';
+import { getSegment, pressButtons, selectWeight } from '@rankshape/dev/testing/screenActions';
 import { screen } from '@testing-library/react-native';
 
 const PARTICIPANTS = buildParticipants({ Alpha: [2, 8, 8], Beta: [10, 6, 6], Gamma: [] });
@@ -83,7 +83,7 @@ test('leads to Participants when no participant is rated', async () => {
 
   await pressButtons('Go to participants');
 
-  expect(screen.getByRole('tab', { name: 'Participants' })).toBeSelected();
+  expect(getSegment('Participants')).toBeSelected();
 });
 
 test('renders only the visible rows of 1,000 participants', async () => {

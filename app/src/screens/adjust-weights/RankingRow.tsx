@@ -8,10 +8,9 @@ import { useIsLargeText } from '../../hooks/layoutHooks';
 import { RankNumber } from '../../list-items/RankNumber';
 import { MAX_PINNED_FONT_SCALE } from '../../theme';
 import {
-  describePartialRating,
   describeRank,
   describeScore,
-  joinDetails,
+  describeScoreDetails,
   joinLabel,
 } from '../../translations/descriptions';
 import { getText } from '../../translations/getText';
@@ -43,10 +42,7 @@ interface RankingRowProps {
 export function RankingRow({ entry, categoryCount }: RankingRowProps): ReactElement {
   const { participant, rank, rankChange, score, isTied, ratedCategoryCount } = entry;
   const isLargeText = useIsLargeText();
-  const detail = joinDetails(
-    isTied && getText('score.tied'),
-    describePartialRating(ratedCategoryCount, categoryCount),
-  );
+  const detail = describeScoreDetails({ isTied, ratedCategoryCount }, categoryCount);
   const label = joinLabel(
     describeRank(rank),
     participant.name,

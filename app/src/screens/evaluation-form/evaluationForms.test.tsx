@@ -81,11 +81,12 @@ describe('Edit evaluation', () => {
   });
 
   test('does not save an overlong note', async () => {
-    const { user } = await editNote('x'.repeat(501));
+    const { user, services } = await editNote('x'.repeat(501));
 
     await user.press(getButton('Save changes'));
 
     expect(screen.getByText('That’s 1 character too long. The limit is 500.')).toBeVisible();
+    expect((await readStoredRecords(services)).evaluations.e1.note).toBe('');
   });
 
   test('keeps the text when the user declines to discard it', async () => {

@@ -15,12 +15,7 @@ import { useAppNavigation } from '../../navigation/useAppNavigation';
 import { getVotingState, type VotingState } from '../../sharing/shareSelectors';
 import { useActiveShare } from '../../sharing/useActiveShare';
 import { useEvaluation } from '../../store/hooks';
-import {
-  describePartialRating,
-  describeScore,
-  joinDetails,
-  joinLabel,
-} from '../../translations/descriptions';
+import { describeScore, describeScoreDetails, joinDetails, joinLabel } from '../../translations/descriptions';
 import { getText } from '../../translations/getText';
 import { SwipeToDeleteRow } from './SwipeToDeleteRow';
 
@@ -63,11 +58,7 @@ export const EvaluationCard = memo(function EvaluationCard({
   );
   const leaderCaption =
     leader &&
-    joinDetails(
-      getText('evaluations.leader'),
-      leader.isTied && getText('score.tied'),
-      describePartialRating(leader.ratedCategoryCount, rubric.categories.length),
-    );
+    joinDetails(getText('evaluations.leader'), describeScoreDetails(leader, rubric.categories.length));
   const leaderLabel =
     leader && joinLabel(leaderCaption, leader.participant.name, describeScore(leader.score));
 

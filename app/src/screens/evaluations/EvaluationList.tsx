@@ -8,13 +8,13 @@ import { SearchField } from '../../components/SearchField';
 import { VirtualList } from '../../components/VirtualList';
 import { DeleteEvaluationDialog } from '../../modals/DeleteEvaluationDialog';
 import { useAppStore } from '../../store/hooks';
-import type { AppState } from '../../store/runtime';
+import type { StoreState } from '../../store/runtime';
 import { compareByRecency } from '../../store/timestamps';
 import { getText } from '../../translations/getText';
 import { EvaluationCard } from './EvaluationCard';
 import { UnreadableRecordBanners } from './UnreadableRecordBanners';
 
-function searchEvaluationIds({ evaluations, rubrics }: AppState, query: string): string[] {
+function searchEvaluationIds({ evaluations, rubrics }: StoreState, query: string): string[] {
   return searchItems(
     Object.values(evaluations),
     query,

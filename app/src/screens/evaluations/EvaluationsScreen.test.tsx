@@ -1,5 +1,6 @@
 import { buildEvaluation, buildParticipants, buildRubric } from '@rankshape/dev/testing/factories';
 import { readStoredRecords, renderApp } from '@rankshape/dev/testing/renderApp';
+import { getSegment } from '@rankshape/dev/testing/screenActions';
 import { fireEvent, screen } from '@testing-library/react-native';
 
 const records = {
@@ -35,7 +36,7 @@ test('opens the detail of a pressed card', async () => {
 
   await user.press(screen.getByLabelText(/^Lunch spots/));
 
-  expect(screen.getByRole('tab', { name: 'Participants' })).toBeSelected();
+  expect(getSegment('Participants')).toBeSelected();
 });
 
 test.each([
@@ -48,6 +49,16 @@ test.each([
   await user.press(screen.getByRole('button', { name: buttonName }));
 
   expect(Object.keys((await readStoredRecords(services)).evaluations)).toEqual(expectedIds);
+});
+
+test('moves the screen reader to the title of a dialog', async () => {
+  const { services } = await renderApp({ records });
+  const setFocus = jest.spyOn(services.system, 'setAccessibilityFocus');
+  requestDeletion();
+
+  fireEvent(screen.getByText('Delete this evaluation?'), 'layout');
+
+  expect(setFocus).toHaveBeenCalledTimes(1);
 });
 
 test('searches titles, ignoring case and accents', async () => {

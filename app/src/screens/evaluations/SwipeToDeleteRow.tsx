@@ -41,6 +41,7 @@ export function SwipeToDeleteRow({
     <Swipeable
       ref={swipeableRef}
       overshootRight={false}
+      childrenContainerStyle={styles.content}
       onSwipeableOpenStartDrag={() => setIsOpen(true)}
       onSwipeableClose={() => setIsOpen(false)}
       renderRightActions={() => (
@@ -71,6 +72,8 @@ export function SwipeToDeleteRow({
 }
 
 const useStyles = createThemedStyles((colors) => ({
+  // Hides the Delete button behind a row that is dimmed by a press.
+  content: { backgroundColor: colors.background },
   deleteButton: {
     width: 80,
     marginLeft: 8,

@@ -61,7 +61,7 @@ describe('preview', () => {
   test('switches to the tier list', async () => {
     await renderExport();
 
-    await pressControl('Tier list', { role: 'tab' });
+    await pressControl('Tier list', { role: /^(tab|button)$/ });
 
     expect(getPreview()).toHaveAccessibleName(/Tier S, 90\+: Beta\. Tier A, 80\+: Nothing in this tier/);
   });

@@ -1,11 +1,11 @@
 import { useMemo } from 'react';
 import {
-  buildGroupResults,
-  buildOwnerResults,
+  buildGroupExportResults,
+  buildOwnerExportResults,
   type ExportResults,
   type ResultSource,
 } from '../../export/exportResults';
-import { useGroupResults } from '../../sharing/useGroupResults';
+import { useGroupSummary } from '../../sharing/useGroupSummary';
 import { useEvaluation } from '../../store/hooks';
 
 /** Returns the owner's results whatever `source` is, unless the phone holds a vote cache. */
@@ -14,12 +14,12 @@ export function useExportResults(
   source: ResultSource,
 ): { results: ExportResults; hasGroupResults: boolean } {
   const evaluationWithRubric = useEvaluation(evaluationId);
-  const group = useGroupResults(evaluationId);
+  const group = useGroupSummary(evaluationId);
   const results = useMemo(
     () =>
       source === 'group' && group
-        ? buildGroupResults(evaluationWithRubric, group)
-        : buildOwnerResults(evaluationWithRubric),
+        ? buildGroupExportResults(evaluationWithRubric, group)
+        : buildOwnerExportResults(evaluationWithRubric),
     [evaluationWithRubric, group, source],
   );
   return { results, hasGroupResults: group !== null };

@@ -1,7 +1,9 @@
 import type { Category, Participant, RadarLayout, Ratings } from '@rankshape/core';
 import { useMemo, type ReactElement, type Ref } from 'react';
 import { StyleSheet, View, type TextInput } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
 import { GradientHeader } from '../../components/GradientHeader';
+import { useIsCompactLayout } from '../../hooks/layoutHooks';
 import { describeRatings } from '../../translations/descriptions';
 import { getText } from '../../translations/getText';
 import { LiveRadar } from './LiveRadar';
@@ -38,6 +40,10 @@ export function EditorHeader({
     [participants, participantId],
   );
 
+  // Above the keyboard on a short screen, the score would cover the note field.
+  const isKeyboardVisible = useKeyboardState((state) => state.isVisible);
+  const hasRoomForScore = !(useIsCompactLayout() && isKeyboardVisible);
+
   const score = <LiveScore draft={draft} categories={categories} />;
   const rank = <LiveRank draft={draft} categories={categories} otherParticipants={otherParticipants} />;
   const chart = (
@@ -57,9 +63,8 @@ export function EditorHeader({
       actions={chartLayout && <View style={styles.titleScore}>{score}</View>}
     >
       <NameMessage draft={draft} otherParticipants={otherParticipants} isSubmitted={isSubmitted} />
-      {chartLayout ? (
-        chart
-      ) : (
+      {chartLayout && chart}
+      {!chartLayout && hasRoomForScore && (
         <View style={styles.collapsedRow}>
           <View style={styles.collapsedScore}>
             {score}

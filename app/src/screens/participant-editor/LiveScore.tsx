@@ -12,5 +12,5 @@ export function LiveScore({
   categories: Category[];
 }): ReactElement {
   const score = useStore(draft.store, ({ ratings }) => computeOverallScore(categories, ratings));
-  return <ScoreWithTier score={score} color="onGradient" isLarge />;
+  return <ScoreWithTier score={score} color="onGradient" isLarge isAccessible />;
 }

@@ -1,5 +1,5 @@
 import { useState, type ReactElement, type ReactNode, type Ref } from 'react';
-import { TextInput, View } from 'react-native';
+import { Platform, TextInput, View } from 'react-native';
 import { useStore } from 'zustand';
 import { AppText } from '../../components/AppText';
 import { Icon } from '../../components/Icon';
@@ -41,7 +41,10 @@ export function NameField({ draft, caption, ref }: NameFieldProps): ReactElement
           aria-label={getText('editor.name')}
           placeholder={getText('editor.name')}
           placeholderTextColor={colors.onGradientSecondary}
-          selectionColor={colors.gradientSeries}
+          // Android draws the selection without the transparency that iOS adds.
+          selectionColor={Platform.OS === 'android' ? colors.gradientBorder : colors.gradientSeries}
+          cursorColor={colors.gradientSeries}
+          selectionHandleColor={colors.gradientSeries}
           value={name}
           onChangeText={(text) => draft.setText({ name: text })}
           onBlur={() => setIsEditing(!isNameValid(draft.store.getState()))}

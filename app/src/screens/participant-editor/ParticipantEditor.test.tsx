@@ -28,7 +28,7 @@ test('shows 70.0 and tier B for ratings of 10 and 6 at weights 1 and 3', async (
   expect(screen.getByLabelText('70.0, tier B')).toBeVisible();
 });
 
-describe('while the finger is down', () => {
+describe('during a slider drag', () => {
   test('updates the score and tier', async () => {
     await renderEditor();
 

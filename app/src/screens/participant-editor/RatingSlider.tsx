@@ -1,7 +1,7 @@
-import { MAX_RATING, RATING_STEP, type Category } from '@rankshape/core';
+import { MAX_RATING, RATING_STEP, roundToRatingStep, type Category } from '@rankshape/core';
 import Slider from '@react-native-community/slider';
 import { useRef, type ReactElement } from 'react';
-import { Keyboard, StyleSheet, View, type AccessibilityActionEvent } from 'react-native';
+import { Keyboard, Platform, StyleSheet, View, type AccessibilityActionEvent } from 'react-native';
 import { MIN_TOUCH_SIZE, useColors } from '../../theme';
 import { describeRating } from '../../translations/descriptions';
 import type { ParticipantDraft } from './participantDraft';
@@ -23,7 +23,7 @@ export function RatingSlider({ draft, category, savedRating, isRated }: RatingSl
 
   function changeRating(value: number): void {
     // The native value is a float that can miss the step: iOS defaults its lower limit to FLT_MIN, not 0.
-    draft.setRating(category.id, Math.round(value / RATING_STEP) * RATING_STEP);
+    draft.setRating(category.id, roundToRatingStep(value));
     // A screen reader or a hardware keyboard changes the value without start and completion events.
     if (!isSliding.current) draft.saveChanges();
   }
@@ -63,7 +63,8 @@ export function RatingSlider({ draft, category, savedRating, isRated }: RatingSl
           onValueChange={changeRating}
           onSlidingComplete={handleSlidingComplete}
           minimumTrackTintColor={colors.accent}
-          maximumTrackTintColor={colors.border}
+          // Android's system track is translucent, so it needs a darker tint.
+          maximumTrackTintColor={Platform.OS === 'android' ? colors.textSecondary : colors.border}
           thumbTintColor={isRated ? colors.accent : colors.controlBorder}
           thumbSize={THUMB_SIZE}
           style={styles.slider}

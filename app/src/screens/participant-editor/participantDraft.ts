@@ -51,7 +51,7 @@ export function createParticipantDraft(
   const store = createStore<Participant>(
     () => storedParticipant ?? { id: participantId, name: '', note: '', ratings: {} },
   );
-  // While a text is invalid these are stored in its stead, so that ratings survive a crash in the meantime.
+  // Stored while `name` or `note` is invalid, so that the ratings survive a crash.
   const fallbackName = storedParticipant?.name ?? getText('editor.unnamed');
   let lastValidNote = storedParticipant?.note ?? '';
 

@@ -1,7 +1,7 @@
 import { rateCategory, renderEditor } from '@rankshape/dev/testing/editorDriver';
 import { buildParticipants } from '@rankshape/dev/testing/factories';
 import { readStoredRecords } from '@rankshape/dev/testing/renderApp';
-import { getButton } from '@rankshape/dev/testing/screenActions';
+import { getButton, getSegment } from '@rankshape/dev/testing/screenActions';
 import { screen } from '@testing-library/react-native';
 
 const renderNewParticipant = (participants = []) => renderEditor({ participants, participantId: 'new' });
@@ -138,7 +138,7 @@ describe('Next participant', () => {
 
     await user.press(getButton('Done'));
 
-    expect(screen.getByRole('tab', { name: 'Participants' })).toBeVisible();
+    expect(getSegment('Participants')).toBeVisible();
   });
 });
 
@@ -151,6 +151,15 @@ describe('Delete participant', () => {
     await user.press(getButton('Delete participant'));
 
     expect(await readStoredParticipants(services)).toEqual([participants[1]]);
+  });
+
+  test('withdraws Undo when a new participant opens', async () => {
+    const { user } = await renderEditor({ participants });
+    await user.press(getButton('Delete participant'));
+
+    await user.press(getButton('Add participant'));
+
+    expect(screen.queryByText('Undo')).toBeNull();
   });
 
   test('is reverted by Undo, with its ratings and index', async () => {

@@ -117,7 +117,7 @@ test('asks before leaving with unsaved changes', async () => {
   expect(screen.getByText('Discard your changes?')).toBeVisible();
 });
 
-test('closes without a question when nothing changed', async () => {
+test('closes without a confirmation dialog when nothing changed', async () => {
   await renderRubricEditor();
 
   await pressButtons('Save rubric');

@@ -16,11 +16,16 @@ test('the icon font has the icon of every starter', () => {
   expect(STARTERS.filter(({ icon }) => !(icon in MaterialCommunityIcons.glyphMap))).toEqual([]);
 });
 
-test('a fresh install lists no user rubric and every starter, none of them as New', async () => {
+test('a fresh install lists no user rubric and every starter', async () => {
   await renderRubrics();
 
   expect(screen.getByText('No rubrics yet')).toBeVisible();
   for (const { name } of STARTERS) expect(screen.getByText(name)).toBeVisible();
+});
+
+test('a fresh install marks no starter as New', async () => {
+  await renderRubrics();
+
   expect(screen.queryByText('New')).toBeNull();
 });
 
@@ -134,7 +139,7 @@ describe('an app update that adds one starter and changes another', () => {
     expect(within(screen.getByLabelText(/^Pizza/)).getByText('New')).toBeVisible();
   });
 
-  test('removes the mark for good once the starter is opened', async () => {
+  test('removes the New badge permanently once the starter is opened', async () => {
     const { services } = await installUpdate();
 
     await pressButtons(/^Pizza/);

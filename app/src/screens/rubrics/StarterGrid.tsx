@@ -4,14 +4,14 @@ import { StyleSheet, View } from 'react-native';
 import { Section } from '../../components/Section';
 import { useIsLargeText } from '../../hooks/layoutHooks';
 import { useRuntime } from '../../store/hooks';
-import type { AppState } from '../../store/runtime';
+import type { StoreState } from '../../store/runtime';
 import { isStarterNew } from '../../store/seenStarters';
 import { getText } from '../../translations/getText';
 import { StarterCard } from './StarterCard';
 
 const CELL_PADDING = 4;
 
-function sortNewStartersFirst(state: AppState): Starter[] {
+function sortNewStartersFirst(state: StoreState): Starter[] {
   const newStarters = STARTERS.filter(({ starterKey }) => isStarterNew(state, starterKey));
   return [...newStarters, ...STARTERS.filter((starter) => !newStarters.includes(starter))];
 }

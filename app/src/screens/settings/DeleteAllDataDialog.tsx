@@ -22,6 +22,7 @@ export function DeleteAllDataDialog({ onConfirm, onCancel }: DeleteAllDataDialog
       title={getText('deleteAllData.title')}
       message={getText('deleteAllData.message')}
       confirmLabel={getText('deleteAllData.confirm')}
+      hasTextField
       isConfirmDisabled={!isConfirmed}
       onConfirm={onConfirm}
       onCancel={onCancel}

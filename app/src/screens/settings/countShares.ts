@@ -1,4 +1,4 @@
-import type { AppState } from '../../store/runtime';
+import type { StoreState } from '../../store/runtime';
 
 interface ShareCounts {
   /** The shared copies that may exist on the server and are not queued for deletion. */
@@ -8,7 +8,7 @@ interface ShareCounts {
   queuedCount: number;
 }
 
-export function countShares({ shares, evaluations }: AppState): ShareCounts {
+export function countShares({ shares, evaluations, deletedRecordIds }: StoreState): ShareCounts {
   const allShares = Object.values(shares);
   const onlineShares = allShares.filter(
     (share) => share.status !== 'deleting' && !(share.status === 'active' && share.isGone),
@@ -19,6 +19,8 @@ export function countShares({ shares, evaluations }: AppState): ShareCounts {
   return {
     onlineCount: onlineShares.length,
     unlinkedCount: onlineShares.length - linkedShares.length,
-    queuedCount: allShares.filter((share) => share.status === 'deleting').length,
+    queuedCount: allShares.filter(
+      (share) => share.status === 'deleting' && !deletedRecordIds.includes(share.id),
+    ).length,
   };
 }

@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { ProportionBar } from '../../components/ProportionBar';
+import { WeightSuffix } from '../../components/WeightSuffix';
 import { joinLabel } from '../../translations/descriptions';
 import { getText } from '../../translations/getText';
 
@@ -21,10 +22,8 @@ export function StarterCategoryRow({ name, weight, percentage }: StarterCategory
     <View accessible role="group" aria-label={label} style={styles.row}>
       <View style={styles.textRow}>
         <AppText variant="headline" style={styles.name}>
-          {name}{' '}
-          <AppText variant="caption" color="textSecondary">
-            ×{weight}
-          </AppText>
+          {name}
+          <WeightSuffix weight={weight} />
         </AppText>
         <AppText variant="label" color="textSecondary">
           {getText('weights.percentage', { percentage })}

@@ -1,4 +1,4 @@
-import { findLeader, getRatingValues } from '@rankshape/core';
+import { attachRatings, findLeader, getRatingValues } from '@rankshape/core';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Icon } from '../../components/Icon';
@@ -10,7 +10,7 @@ import { formatTimestamp } from '../../sharing/sharingDescriptions';
 import type { EvaluationWithRubric } from '../../store/selectors';
 import { joinDetails, joinLabel } from '../../translations/descriptions';
 import { getText } from '../../translations/getText';
-import { applyVote, type VoterItem } from './voterItems';
+import { type VoterItem } from './voterItems';
 
 interface VoterRowProps extends EvaluationWithRubric {
   voter: VoterItem;
@@ -18,7 +18,7 @@ interface VoterRowProps extends EvaluationWithRubric {
 }
 
 export function VoterRow({ voter, evaluation, rubric, onPress }: VoterRowProps): ReactElement {
-  const leader = findLeader(rubric.categories, applyVote(evaluation.participants, voter));
+  const leader = findLeader(rubric.categories, attachRatings(evaluation.participants, voter.values));
   const time = formatTimestamp(voter.submittedAt);
   const topPick = leader
     ? joinDetails(

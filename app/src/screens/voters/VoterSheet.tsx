@@ -1,4 +1,4 @@
-import { rankParticipants } from '@rankshape/core';
+import { attachRatings, rankParticipants } from '@rankshape/core';
 import type { ReactElement } from 'react';
 import { Card, CardGroup } from '../../components/Card';
 import { ScoreWithTier } from '../../components/ScoreWithTier';
@@ -11,9 +11,9 @@ import { formatTimestamp } from '../../sharing/sharingDescriptions';
 import { setVoteExcluded } from '../../sharing/voteCacheActions';
 import { useRuntime } from '../../store/hooks';
 import type { EvaluationWithRubric } from '../../store/selectors';
-import { describePartialRating, joinDetails } from '../../translations/descriptions';
+import { describeScoreDetails, joinDetails } from '../../translations/descriptions';
 import { getText } from '../../translations/getText';
-import { applyVote, type VoterItem } from './voterItems';
+import { type VoterItem } from './voterItems';
 
 interface VoterSheetProps extends EvaluationWithRubric {
   voter: VoterItem;
@@ -23,7 +23,7 @@ interface VoterSheetProps extends EvaluationWithRubric {
 export function VoterSheet({ voter, evaluation, rubric, onDismiss }: VoterSheetProps): ReactElement {
   const { id, nickname, submittedAt, isExcluded } = voter;
   const runtime = useRuntime();
-  const entries = rankParticipants(rubric.categories, applyVote(evaluation.participants, voter));
+  const entries = rankParticipants(rubric.categories, attachRatings(evaluation.participants, voter.values));
   return (
     <Sheet title={nickname} onDismiss={onDismiss}>
       <Card>
@@ -43,10 +43,9 @@ export function VoterSheet({ voter, evaluation, rubric, onDismiss }: VoterSheetP
               title={participant.name}
               subtitle={joinDetails(
                 score === null && getText('voters.skipped'),
-                isTied && getText('score.tied'),
-                describePartialRating(ratedCategoryCount, rubric.categories.length),
+                describeScoreDetails({ isTied, ratedCategoryCount }, rubric.categories.length),
               )}
-              trailing={<ScoreWithTier score={score} />}
+              trailing={<ScoreWithTier score={score} isAccessible />}
             />
           ))}
         </CardGroup>

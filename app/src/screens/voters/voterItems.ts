@@ -1,4 +1,4 @@
-import { getNameKey, type Participant, type RatedParticipant } from '@rankshape/core';
+import { getNameKey } from '@rankshape/core';
 import type { Vote } from '../../services/votingService';
 import { decodeVote } from '../../sharing/voteEncoding';
 import type { VoteCache } from '../../storage/voteCache';
@@ -20,9 +20,4 @@ export function buildVoterItems(cache: VoteCache): VoterItem[] {
       isRepeated: repeatedKeys.has(getNameKey(vote.nickname)),
     }))
     .sort((first, second) => Date.parse(second.submittedAt) - Date.parse(first.submittedAt));
-}
-
-/** Returns `participants` with the ratings of `vote` instead of the owner's. */
-export function applyVote(participants: Participant[], vote: Vote): RatedParticipant[] {
-  return participants.map(({ id, name }) => ({ id, name, ratings: vote.values[id] ?? {} }));
 }

@@ -20,7 +20,7 @@ export const deviceFiles: FileService = {
     const file = new File(asset.uri);
     // Android returns a content URI of the user's own file. iOS returns a copy in the app's tmp directory.
     if (Platform.OS === 'ios') await file.move(prepareTemporaryFile('picked-file'), { overwrite: true });
-    return { name: asset.name, sizeBytes: file.size, readText: () => file.text() };
+    return { sizeBytes: file.size, readText: () => file.text() };
   },
   deleteTemporaryFiles,
 };

@@ -1,3 +1,4 @@
+import { encodeHex, TOKEN_BYTE_COUNT } from '@rankshape/core';
 import { getRandomValues } from 'expo-crypto';
 import { v4 as createUuid } from 'uuid';
 import type { RandomService } from '../services';
@@ -9,6 +10,5 @@ function createRandomBytes(byteCount: number): Uint8Array {
 
 export const deviceRandom: RandomService = {
   createId: () => createUuid({ random: createRandomBytes(16) }),
-  createSecret: () =>
-    Array.from(createRandomBytes(32), (byte) => byte.toString(16).padStart(2, '0')).join(''),
+  createSecret: () => encodeHex(createRandomBytes(TOKEN_BYTE_COUNT)),
 };

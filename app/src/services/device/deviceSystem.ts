@@ -1,5 +1,5 @@
 import { setStringAsync } from 'expo-clipboard';
-import { Linking, Share } from 'react-native';
+import { AccessibilityInfo, Linking, Share } from 'react-native';
 import type { SystemService } from '../services';
 
 export const deviceSystem: SystemService = {
@@ -11,4 +11,5 @@ export const deviceSystem: SystemService = {
   },
   openUrl: (url) => Linking.openURL(url),
   openSettings: () => Linking.openSettings(),
+  setAccessibilityFocus: (view) => AccessibilityInfo.sendAccessibilityEvent(view, 'focus'),
 };

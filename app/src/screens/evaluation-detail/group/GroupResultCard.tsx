@@ -9,7 +9,7 @@ import { ScoreWithTier } from '../../../components/ScoreWithTier';
 import { Touchable } from '../../../components/Touchable';
 import { useIsLargeText, useIsNarrowLayout } from '../../../hooks/layoutHooks';
 import { createThemedStyles, MIN_TOUCH_SIZE, SCREEN_PADDING } from '../../../theme';
-import { describePartialRating, formatCategoryName, joinDetails } from '../../../translations/descriptions';
+import { describeScoreDetails, formatCategoryName, joinDetails } from '../../../translations/descriptions';
 import { getText } from '../../../translations/getText';
 import { CategoryRangeRow } from './CategoryRangeRow';
 import { GroupRadar } from './GroupRadar';
@@ -46,15 +46,14 @@ export function GroupResultCard({
           <AppText variant="overline" color="textSecondary">
             {joinDetails(
               describeGroupRank(rank),
-              isTied && getText('score.tied'),
-              describePartialRating(ratedCategoryCount, categories.length),
+              describeScoreDetails({ isTied, ratedCategoryCount }, categories.length),
             )}
           </AppText>
           <AppText role="heading" variant="title">
             {participant.name}
           </AppText>
         </View>
-        {score !== null && <ScoreWithTier score={score} isLarge={isLargeText || !isNarrow} />}
+        {score !== null && <ScoreWithTier score={score} isLarge={isLargeText || !isNarrow} isAccessible />}
       </View>
       <GroupRadar result={result} categories={categories} layout={layout} />
       <Touchable

@@ -4,7 +4,7 @@ import { advanceTime } from '@rankshape/dev/testing/renderApp';
 import { renderDetailWithServices } from '@rankshape/dev/testing/sharingDriver';
 import { buildActiveShare, buildVote, DEFAULT_VOTES } from '@rankshape/dev/testing/sharingFactories';
 import { createSharedServices, createUnsharedServices } from '@rankshape/dev/testing/sharingServices';
-import { pressButtons } from '@rankshape/dev/testing/screenActions';
+import { getSegment, pressButtons } from '@rankshape/dev/testing/screenActions';
 import { screen, userEvent } from '@testing-library/react-native';
 import * as groupSummary from '../../../sharing/groupSummary';
 import { formatTimestamp } from '../../../sharing/sharingDescriptions';
@@ -25,7 +25,7 @@ function renderWithParticipants(valuesByName) {
 test('is absent from an evaluation that is not shared', async () => {
   await renderDetailWithServices(createUnsharedServices());
 
-  expect(screen.queryByRole('tab', { name: 'Group' })).toBeNull();
+  expect(screen.queryByRole(/^(tab|button)$/, { name: 'Group' })).toBeNull();
 });
 
 test.each([
@@ -62,12 +62,17 @@ describe('results', () => {
     expect(screen.getByLabelText(/You: Taste 9.0 out of 10.*Group: Taste 5.0 out of 10/)).toBeVisible();
   });
 
-  test('list the mean and range of each category, and name the most divided one', async () => {
+  test('list the mean and range of each category', async () => {
     await renderGroup();
 
     await pressButtons(/^Rank 1/);
 
     expect(screen.getByLabelText('Service, mean 8.0, 7.5 to 8.5')).toBeVisible();
+  });
+
+  test('name the most divided category', async () => {
+    await renderGroup();
+
     expect(screen.getByText('Most divided on Taste: from 6.0 to 10.0')).toBeVisible();
   });
 
@@ -113,7 +118,7 @@ describe('updates', () => {
 
   test.each([
     ['in the background', () => setAppState('background')],
-    ['on another segment', () => userEvent.press(screen.getByRole('tab', { name: 'Tiers' }))],
+    ['on another segment', () => userEvent.press(getSegment('Tiers'))],
     ['under another screen', () => pressButtons('Edit evaluation')],
   ])('stop %s', async (_, leaveGroup) => {
     const { voting } = await renderGroup();
@@ -128,7 +133,7 @@ describe('updates', () => {
   test('an edit offers Update shared copy on the other segments too', async () => {
     await renderWithParticipants({ Alpha: [], Gamma: [] });
 
-    await userEvent.press(screen.getByRole('tab', { name: 'Participants' }));
+    await userEvent.press(getSegment('Participants'));
 
     expect(screen.getByRole('button', { name: 'Update shared copy' })).toBeVisible();
   });

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { useGroupResults } from '../../../sharing/useGroupResults';
+import { useGroupSummary } from '../../../sharing/useGroupSummary';
 import type { VoteSync } from '../../../sharing/useVoteSync';
 import type { EvaluationWithRubric } from '../../../store/selectors';
 import { GroupEmptyState } from './GroupEmptyState';
@@ -21,7 +21,7 @@ export function GroupSegment({
   onSelectView,
   onOpenShareSheet,
 }: GroupSegmentProps): ReactElement {
-  const results = useGroupResults(evaluation.id)?.results ?? [];
+  const results = useGroupSummary(evaluation.id)?.results ?? [];
   const header = <GroupHeader evaluationId={evaluation.id} sync={sync} />;
   if (results.every((result) => result.score === null)) {
     return (

@@ -1,3 +1,4 @@
+import { toMeanEntries } from '@rankshape/core';
 import { useMemo, useState, type ReactElement } from 'react';
 import { Sheet } from '../../../modals/Sheet';
 import { getText } from '../../../translations/getText';
@@ -9,15 +10,7 @@ import { GroupResultCard } from './GroupResultCard';
 export function GroupTiers({ results, categories, header }: GroupListProps): ReactElement {
   const [selectedId, setSelectedId] = useState<string>();
   const selectedResult = results.find(({ participant }) => participant.id === selectedId);
-  // A chip draws its participant's ratings, which here must be the group's means.
-  const entries = useMemo(
-    () =>
-      results.map((result) => ({
-        ...result,
-        participant: { ...result.participant, ratings: result.categoryMeans },
-      })),
-    [results],
-  );
+  const entries = useMemo(() => toMeanEntries(results), [results]);
   return (
     <>
       <TierList

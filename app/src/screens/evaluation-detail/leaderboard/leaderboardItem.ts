@@ -1,4 +1,4 @@
-import { formatScore, type Category, type RankedEntry, type RankFields } from '@rankshape/core';
+import { formatScore, type Category, type CategoryRankedEntry } from '@rankshape/core';
 import {
   describePartialRating,
   describeRank,
@@ -9,11 +9,8 @@ import {
 } from '../../../translations/descriptions';
 import { getText } from '../../../translations/getText';
 
-export interface LeaderboardItem extends RankFields {
-  /** The sort value: the rating in `sortCategory`, or the overall score without one. */
-  score: number | null;
-  overallEntry: RankedEntry;
-}
+/** `score` is the sort value: the rating in `sortCategory`, or the overall score without one. */
+export type LeaderboardItem = CategoryRankedEntry;
 
 export interface LeaderboardItemProps {
   item: LeaderboardItem;

@@ -62,6 +62,9 @@ const useStyles = createThemedStyles((colors) => ({
   block: {
     flexDirection: 'row',
     overflow: 'hidden',
+    // Android clips a recycled view to nothing when one of its border widths becomes undefined.
+    borderTopWidth: 0,
+    borderBottomWidth: 0,
     borderLeftWidth: 1,
     borderRightWidth: 1,
     borderColor: colors.border,

@@ -4,7 +4,7 @@ import { computeGroupSummary, type GroupSummary } from './groupSummary';
 import { useVoteCache } from './useVoteCache';
 
 /** Ranks the current participants by the cached votes. Null without a cache, and while it loads. */
-export function useGroupResults(evaluationId: string): GroupSummary | null {
+export function useGroupSummary(evaluationId: string): GroupSummary | null {
   const { evaluation, rubric } = useEvaluation(evaluationId);
   const { cache } = useVoteCache(evaluationId);
   return useMemo(
