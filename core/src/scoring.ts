@@ -26,6 +26,10 @@ export function countRatedCategories(categories: Category[], ratings: Ratings): 
   return categories.filter((category) => getRating(ratings, category.id) !== null).length;
 }
 
+export function isFullyRated(categories: Category[], ratings: Ratings): boolean {
+  return countRatedCategories(categories, ratings) === categories.length;
+}
+
 /** Returns the weighted score from 0 to 100 with one decimal place, or null when no category is rated. */
 export function computeOverallScore(categories: Category[], ratings: Ratings): number | null {
   let weightedTenths = 0;

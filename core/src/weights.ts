@@ -1,20 +1,16 @@
 import { rankParticipants, type RankedEntry } from './ranking';
 import type { Category } from './rubricSchemas';
+import { divideAndRound } from './scoring';
 
-/** Adds each category's share of the score as an integer. The largest remainder method makes the sum 100. */
+/** Adds each category's share of the score as an integer. Each is rounded alone, so equal weights show equal shares. */
 export function addWeightPercentages<Item extends { weight: number }>(
   categories: Item[],
 ): (Item & { percentage: number })[] {
   const totalWeight = categories.reduce((sum, { weight }) => sum + weight, 0);
-  const getRemainder = ({ weight }: Item): number => (weight * 100) % totalWeight;
-  const items = categories.map((category) => ({
+  return categories.map((category) => ({
     ...category,
-    percentage: Math.floor((category.weight * 100) / totalWeight),
+    percentage: divideAndRound(category.weight * 100, totalWeight),
   }));
-  const unassignedPointCount = 100 - items.reduce((sum, { percentage }) => sum + percentage, 0);
-  const itemsByRemainder = [...items].sort((first, second) => getRemainder(second) - getRemainder(first));
-  for (const item of itemsByRemainder.slice(0, unassignedPointCount)) item.percentage += 1;
-  return items;
 }
 
 /** `rankChange` is positive for a move toward rank 1. */

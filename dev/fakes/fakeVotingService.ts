@@ -10,6 +10,7 @@ import type {
   CreateShareRequest,
   CreateShareResponse,
   DeleteAllRequest,
+  OwnerRequest,
   UpdateShareRequest,
 } from '@rankshape/core';
 

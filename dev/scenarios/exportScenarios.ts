@@ -1,9 +1,9 @@
 import type { PhotoLibrary } from '@rankshape/app/src/services/imageServices';
-import { toSharedPayload } from '@rankshape/app/src/sharing/sharedPayload';
 import type { EvaluationWithRubric } from '@rankshape/app/src/store/selectors';
 import type { Participant } from '@rankshape/core';
+import { FakeVotingService } from '../fakes/fakeVotingService';
 import { buildEvaluation, buildParticipants, buildRubric } from '../testing/factories';
-import { buildActiveShare, buildVote, buildVoteCache } from '../testing/sharingFactories';
+import { buildShareOf, buildVote, buildVoteCache } from '../testing/sharingFactories';
 import { generateEvaluation } from './generatedData';
 import { FILMS, FLATS, LONGEST_TEXT } from './sampleData';
 import { buildDetailScenario, type Scenario, type ScenarioMap } from './scenario';
@@ -52,7 +52,7 @@ function buildExportScenario(sample: EvaluationWithRubric): Scenario {
 
 function buildGroupScenario(sample: EvaluationWithRubric, voteCount: number): Scenario {
   const { evaluation, rubric } = sample;
-  const share = buildActiveShare({ evaluationId: evaluation.id, sharedPayload: toSharedPayload(sample) });
+  const share = buildShareOf(sample);
   const votes = Array.from({ length: voteCount }, (_, voteIndex) => {
     const { participants } = generateEvaluation({
       participantCount: evaluation.participants.length,
@@ -64,8 +64,11 @@ function buildGroupScenario(sample: EvaluationWithRubric, voteCount: number): Sc
       participants.map(({ ratings }) => Object.values(ratings)),
     );
   });
+  const voting = new FakeVotingService();
+  voting.addShare(share, votes);
   const { records, routes } = buildExportScenario(sample);
   return {
+    services: { voting },
     routes,
     records: { ...records, shares: [share], voteCaches: [buildVoteCache({}, { share, votes })] },
   };

@@ -64,3 +64,22 @@ test('leaves stored data untouched by a scenario', async ({ page }) => {
 
   await expect(page.getByRole('button', { name: /participants/ })).toHaveText([/Dinner/]);
 });
+
+test('lets a tap through while a snackbar is visible', async ({ page }) => {
+  await page.goto('/?scenario=editor');
+  await pressButton(page, 'Delete participant');
+
+  await selectTab(page, 'Tiers');
+
+  await expect(page.getByRole('button', { name: 'Undo' })).toBeVisible();
+});
+
+test('closes a sheet on a tap on its backdrop', async ({ page }) => {
+  await page.goto('/?scenario=detail');
+  await pressButton(page, 'Share');
+  await page.getByRole('dialog').waitFor();
+
+  await page.mouse.click(150, 30);
+
+  await expect(page.getByRole('dialog')).toBeHidden();
+});

@@ -45,8 +45,11 @@ export function ModalLayer({ variant, onDismiss, children }: ModalLayerProps): R
     <Portal>
       <Animated.View entering={ENTERING_ANIMATION} style={[StyleSheet.absoluteFill, styles.backdrop]}>
         <Pressable aria-hidden focusable={false} onPress={onDismiss} style={StyleSheet.absoluteFill} />
-        <KeyboardAvoidingView behavior="padding" style={styles.frame}>
-          <View style={[styles.frame, isDialog ? styles.dialogFrame : styles.sheetFrame, margins]}>
+        <KeyboardAvoidingView behavior="padding" pointerEvents="box-none" style={styles.frame}>
+          <View
+            pointerEvents="box-none"
+            style={[styles.frame, isDialog ? styles.dialogFrame : styles.sheetFrame, margins]}
+          >
             <View
               role="dialog"
               aria-modal
@@ -64,7 +67,7 @@ export function ModalLayer({ variant, onDismiss, children }: ModalLayerProps): R
 
 const useStyles = createThemedStyles((colors) => ({
   backdrop: { backgroundColor: colors.backdrop },
-  frame: { flex: 1, pointerEvents: 'box-none' },
+  frame: { flex: 1 },
   dialogFrame: { justifyContent: 'center', alignItems: 'center', paddingHorizontal: 20, paddingVertical: 12 },
   sheetFrame: { justifyContent: 'flex-end', paddingTop: 24 },
   surface: { flexShrink: 1, overflow: 'hidden', borderWidth: 1, borderColor: colors.border },

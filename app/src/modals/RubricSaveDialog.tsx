@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { AppText } from '../components/AppText';
 import { getRubricIcon } from '../components/getRubricIcon';
 import { Pill } from '../components/Pill';
 import { getText } from '../translations/getText';
@@ -15,6 +16,7 @@ export function RubricSaveDialog({ rubricSave }: { rubricSave: RubricSave }): Re
   if (step.name === 'confirmDeletion') {
     return (
       <ConfirmDialog
+        isFollowUp
         icon="trash-can-outline"
         title={getText('rubricSave.deleteRatingsTitle', { count: step.ratingCount })}
         message={getText('rubricSave.deleteRatingsMessage', { count: step.removedCategories.length })}
@@ -28,6 +30,9 @@ export function RubricSaveDialog({ rubricSave }: { rubricSave: RubricSave }): Re
             <Pill key={id} variant="neutral" icon="minus-circle-outline" label={name} />
           ))}
         </View>
+        {step.isVotedOn && (
+          <AppText color="textSecondary">{getText('rubricSave.groupRatingsMessage')}</AppText>
+        )}
       </ConfirmDialog>
     );
   }

@@ -32,7 +32,7 @@ function VisibleSnackbar({
   const footerHeight = useFooterHeight();
   useAnnouncement(message);
   return (
-    <KeyboardStickyView style={styles.layer}>
+    <KeyboardStickyView pointerEvents="box-none" style={styles.layer}>
       <Snackbar
         visible
         action={action}
@@ -74,6 +74,6 @@ export function SnackbarHost({ children }: { children: ReactNode }): ReactElemen
 }
 
 const styles = StyleSheet.create({
-  layer: { position: 'absolute', inset: 0, pointerEvents: 'box-none' },
+  layer: { position: 'absolute', inset: 0 },
   snackbar: { marginHorizontal: SCREEN_PADDING, borderRadius: RADII.card },
 });

@@ -7,8 +7,11 @@ import {
   type RubricDraft,
 } from '@rankshape/core';
 import { useState } from 'react';
+import { loadVoteCache } from '../sharing/loadVoteCache';
+import { findActiveShare } from '../sharing/shareSelectors';
 import { useAppStore, useRuntime } from '../store/hooks';
 import { saveAsNewRubric, updateRubric } from '../store/rubricActions';
+import type { Runtime } from '../store/runtime';
 import { getEvaluationsUsingRubric } from '../store/selectors';
 import { getText } from '../translations/getText';
 import { useShowSnackbar } from './SnackbarHost';
@@ -17,7 +20,13 @@ type SaveMode = 'apply' | 'saveAsNew';
 
 type SaveStep =
   | { name: 'chooseMode' }
-  | { name: 'confirmDeletion'; mode: SaveMode; ratingCount: number; removedCategories: Category[] };
+  | {
+      name: 'confirmDeletion';
+      mode: SaveMode;
+      ratingCount: number;
+      isVotedOn: boolean;
+      removedCategories: Category[];
+    };
 
 interface RubricSaveOptions {
   rubric: Rubric;
@@ -41,6 +50,12 @@ export interface RubricSave {
   cancelSave: () => void;
 }
 
+/** An active share counts, because it may have votes that are not downloaded yet. */
+async function hasGroupVotes(runtime: Runtime, evaluations: Evaluation[]): Promise<boolean> {
+  const caches = await Promise.all(evaluations.map(({ id }) => loadVoteCache(runtime, id)));
+  return caches.some(Boolean) || evaluations.some(({ id }) => findActiveShare(runtime.store.getState(), id));
+}
+
 /** The steps of saving changes to a stored rubric. `RubricSaveDialog` renders them. */
 export function useRubricSave({ rubric, draft, evaluationId, onSaved }: RubricSaveOptions): RubricSave {
   const runtime = useRuntime();
@@ -60,12 +75,14 @@ export function useRubricSave({ rubric, draft, evaluationId, onSaved }: RubricSa
     onSaved();
   }
 
-  function chooseMode(mode: SaveMode): void {
+  async function chooseMode(mode: SaveMode): Promise<void> {
     const affectedEvaluations =
       mode === 'apply' ? evaluations : evaluations.filter(({ id }) => id === evaluationId);
     const removedCategories = getRemovedCategories(rubric.categories, draft.categories);
     const ratingCount = countRatings(affectedEvaluations, removedCategories);
-    if (ratingCount > 0) setStep({ name: 'confirmDeletion', mode, ratingCount, removedCategories });
+    const isVotedOn = removedCategories.length > 0 && (await hasGroupVotes(runtime, affectedEvaluations));
+    if (ratingCount > 0 || isVotedOn)
+      setStep({ name: 'confirmDeletion', mode, ratingCount, isVotedOn, removedCategories });
     else commitSave(mode);
   }
 

@@ -19,7 +19,12 @@ export type RootStackParamList = {
   EditEvaluation: { evaluationId: string };
   EvaluationDetail: { evaluationId: string; segment?: DetailSegment };
   /** A `participantId` that the evaluation does not have starts a new participant. */
-  ParticipantEditor: { evaluationId: string; participantId: string };
+  ParticipantEditor: {
+    evaluationId: string;
+    participantId: string;
+    /** Makes "Next participant" skip those that are fully rated. */
+    isIncompleteOnly?: boolean;
+  };
   AddList: { evaluationId: string };
   Compare: { evaluationId: string };
   AdjustWeights: { evaluationId: string };

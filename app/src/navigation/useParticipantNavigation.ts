@@ -14,14 +14,18 @@ interface ParticipantNavigation {
 }
 
 /** Called from the participant editor, both functions reuse that screen. */
-export function useParticipantNavigation(evaluationId: string): ParticipantNavigation {
+export function useParticipantNavigation(
+  evaluationId: string,
+  isIncompleteOnly = false,
+): ParticipantNavigation {
   const navigation = useAppNavigation();
   const { store, services } = useRuntime();
   const showSnackbar = useShowSnackbar();
 
   const openParticipant = useCallback(
-    (participantId: string) => navigation.navigate('ParticipantEditor', { evaluationId, participantId }),
-    [navigation, evaluationId],
+    (participantId: string) =>
+      navigation.navigate('ParticipantEditor', { evaluationId, participantId, isIncompleteOnly }),
+    [navigation, evaluationId, isIncompleteOnly],
   );
 
   function openNewParticipant(): void {

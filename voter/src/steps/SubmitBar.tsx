@@ -34,6 +34,11 @@ export function SubmitBar({
     setHasSkippedUnanswered(true);
   }
 
+  // Submit appears where Review was, so the second click of a double click is ignored.
+  function handleSubmit({ detail: clickCount }: MouseEvent): void {
+    if (!isSubmitting && clickCount <= 1) onSubmit();
+  }
+
   return (
     <div className="submit-bar">
       {error && (
@@ -57,7 +62,7 @@ export function SubmitBar({
         disabled={unansweredCount > 0}
         // Unlike `disabled`, this keeps focus on the button for a retry.
         aria-disabled={isSubmitting || undefined}
-        onClick={isSubmitting ? undefined : onSubmit}
+        onClick={handleSubmit}
       >
         {isSubmitting && <span className="spinner" />}
         {isSubmitting ? messages.review.submitting : submitLabel}

@@ -1,4 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
+import { AppText } from '../../components/AppText';
 import type { ButtonProps } from '../../components/Button';
 import { isConnectionFailure, type SharingOutcome } from '../../sharing/sendRequest';
 import { getText } from '../../translations/getText';
@@ -36,9 +37,22 @@ export function KeepVotesDialog({
     return storeOutcome;
   });
 
+  // Storing the final votes begins by closing voting.
+  const failureNotice = outcome && outcome !== 'ok' && (
+    <>
+      <FailureBanner outcome={outcome} />
+      {outcome !== 'offline' && (
+        <AppText variant="caption" color="textSecondary">
+          {getText('deleteSharedCopy.closedNotice')}
+        </AppText>
+      )}
+    </>
+  );
+
   if (outcome && isConnectionFailure(outcome)) {
     return (
       <ConfirmDialog
+        isFollowUp
         icon="wifi-off"
         title={getText('deleteSharedCopy.cachedTitle')}
         message={cachedVotesMessage}
@@ -46,7 +60,7 @@ export function KeepVotesDialog({
         onConfirm={() => onConfirm({ shouldKeepVotes: true })}
         onCancel={onCancel}
       >
-        <FailureBanner outcome={outcome} />
+        {failureNotice}
       </ConfirmDialog>
     );
   }
@@ -76,7 +90,7 @@ export function KeepVotesDialog({
       }}
       buttons={canKeepVotes ? [keepButton, ...otherButtons] : otherButtons}
     >
-      <FailureBanner outcome={outcome} />
+      {failureNotice}
       {children}
     </Dialog>
   );

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { Card, CardGroup } from '../../components/Card';
 import { IconTile } from '../../components/IconTile';
 import { ActionRow } from '../../list-items/ActionRow';
@@ -10,6 +10,7 @@ import { getText } from '../../translations/getText';
 import { FailureBanner } from './FailureBanner';
 import { LinkActions } from './LinkActions';
 import { QrCodeCard } from './QrCodeCard';
+import { ShareStatusBanner } from './ShareStatusBanner';
 import { useSharingAction } from './useSharingAction';
 
 interface ManageLinkContentProps {
@@ -26,12 +27,17 @@ export function ManageLinkContent({
   const { evaluationId, linkId, open, sharedPayload } = share;
   const runtime = useRuntime();
   const url = runtime.services.voting?.getVoterUrl(linkId);
-  const [toggleVoting, isToggling, outcome] = useSharingAction(() =>
-    open ? closeVoting(runtime, evaluationId) : reopenVoting(runtime, evaluationId),
-  );
+  const [isOpenRequested, setIsOpenRequested] = useState(open);
+  const [toggleVoting, isToggling, requestOutcome] = useSharingAction(() => {
+    setIsOpenRequested(!open);
+    return open ? closeVoting(runtime, evaluationId) : reopenVoting(runtime, evaluationId);
+  });
+  // A refresh can show that a request succeeded although its response was lost.
+  const outcome = open === isOpenRequested ? 'ok' : requestOutcome;
 
   return (
     <>
+      <ShareStatusBanner share={share} />
       {open && url !== undefined && (
         <>
           <QrCodeCard url={url} voteCount={voteCount} />

@@ -3,10 +3,16 @@ import { buildEvaluation, buildParticipant } from '@rankshape/dev/testing/factor
 import { advanceTime, readStoredRecords, renderApp, restartApp } from '@rankshape/dev/testing/renderApp';
 import { renderDetailWithServices } from '@rankshape/dev/testing/sharingDriver';
 import { buildActiveShare, buildVote, buildVoteCache } from '@rankshape/dev/testing/sharingFactories';
-import { createSharedServices, createUnsharedServices } from '@rankshape/dev/testing/sharingServices';
+import {
+  createSharedServices,
+  createUnsharedServices,
+  runBeforeResponse,
+} from '@rankshape/dev/testing/sharingServices';
 import { getSegment, pressButtons } from '@rankshape/dev/testing/screenActions';
 import { screen } from '@testing-library/react-native';
 import QRCode from 'react-native-qrcode-svg';
+import { REFRESH_INTERVAL_MS } from '../../sharing/useVoteSync';
+import { DOUBLE_TAP_INTERVAL_MS } from '../ConfirmDialog';
 
 const { shareId, shareSecret, linkId } = buildActiveShare();
 const VOTER_URL = `https://rankshape.example/v/${linkId}`;
@@ -192,6 +198,7 @@ describe('Delete shared copy', () => {
       ['on return to the foreground', () => setAppState('active')],
       ['at the next launch', () => restartApp(services)],
     ])('is queued, and completes %s', async (_, triggerQueue) => {
+      await advanceTime(DOUBLE_TAP_INTERVAL_MS);
       await pressButtons('Delete anyway');
       expect(screen.getByText(/^The shared copy will be deleted once/)).toBeOnTheScreen();
       jest.spyOn(services.connectivity, 'isOnline').mockResolvedValue(true);
@@ -220,3 +227,30 @@ test.each([
     expect(services.voting.shares.size).toBe(expectedCount);
   },
 );
+
+test('offers to update an outdated shared copy', async () => {
+  const evaluations = [buildEvaluation({ participants: [buildParticipant()] })];
+
+  await openSheet(createSharedServices({ records: { evaluations } }));
+
+  expect(screen.getByRole('button', { name: 'Update shared copy' })).toBeVisible();
+});
+
+test('withdraws the failure of a close once a refresh shows that it succeeded', async () => {
+  const { voting } = await openSheet(createSharedServices());
+  runBeforeResponse(voting, 'closeShare', () => Promise.reject(new Error('Response lost')));
+
+  await pressButtons(/^Close voting/);
+  await advanceTime(REFRESH_INTERVAL_MS);
+
+  expect(screen.queryByText(/reach the voting service/)).toBeNull();
+});
+
+test('a shared evaluation that the owner has not rated opens on Group', async () => {
+  const evaluations = [buildEvaluation({ participants: [buildParticipant()] })];
+  await renderApp({ services: createSharedServices({ records: { evaluations } }) });
+
+  await pressButtons(/^Lunch spots/);
+
+  expect(getSegment('Group')).toBeSelected();
+});

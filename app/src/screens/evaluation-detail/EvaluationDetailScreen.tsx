@@ -1,9 +1,11 @@
+import { findLeader } from '@rankshape/core';
 import { useState, type ReactElement } from 'react';
 import { GradientHeader } from '../../components/GradientHeader';
 import { IconButton } from '../../components/IconButton';
 import { Screen } from '../../components/Screen';
 import { SegmentedControl } from '../../components/SegmentedControl';
 import { ShareSheet } from '../../modals/share/ShareSheet';
+import { ShareStatusBanner } from '../../modals/share/ShareStatusBanner';
 import type { DetailSegment, ScreenProps } from '../../navigation/routes';
 import { useActiveShare } from '../../sharing/useActiveShare';
 import { useVoteCache } from '../../sharing/useVoteCache';
@@ -13,7 +15,6 @@ import { getText } from '../../translations/getText';
 import { EvaluationSummary } from './EvaluationSummary';
 import { GroupSegment } from './group/GroupSegment';
 import type { GroupView } from './group/GroupViewChips';
-import { ShareStatusBanner } from './group/ShareStatusBanner';
 import { LeaderboardSegment } from './leaderboard/LeaderboardSegment';
 import { ParticipantsSegment } from './participants/ParticipantsSegment';
 import { TiersSegment } from './tiers/TiersSegment';
@@ -51,7 +52,10 @@ export function EvaluationDetailScreen({ navigation, route }: ScreenProps<'Evalu
             onPress={() =>
               navigation.navigate('Export', {
                 evaluationId,
-                source: segment === 'group' ? 'group' : 'owner',
+                source:
+                  segment !== 'group' && findLeader(rubric.categories, evaluation.participants)
+                    ? 'owner'
+                    : 'group',
                 card: isShowingTiers ? 'tierList' : 'topFive',
               })
             }

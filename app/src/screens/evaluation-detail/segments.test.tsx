@@ -55,6 +55,16 @@ describe('Participants', () => {
     expect(getSortedLabels(/^Team/)).toEqual(['Team Late, 70.0, tier B, 1 of 3 rated']);
   });
 
+  test('keeps the filter for Next participant', async () => {
+    const { user } = await renderDetail(buildTeams(9, { 'Team 1': [], 'Team 5': [] }));
+    await user.press(screen.getByRole('radio', { name: 'Not fully rated (2)' }));
+    await user.press(screen.getByLabelText(/^Team 1/));
+
+    await user.press(screen.getByLabelText('Next participant'));
+
+    expect(screen.getByLabelText('Edit name, Team 5')).toBeVisible();
+  });
+
   test('explains a search without a match', async () => {
     const { user } = await renderDetail(buildTeams(9));
 

@@ -61,6 +61,8 @@ export const EvaluationCard = memo(function EvaluationCard({
     joinDetails(getText('evaluations.leader'), describeScoreDetails(leader, rubric.categories.length));
   const leaderLabel =
     leader && joinLabel(leaderCaption, leader.participant.name, describeScore(leader.score));
+  const isGroupOnly = !leader && Boolean(badge);
+  const ratingHintKey = participants.length === 0 ? 'evaluations.noParticipants' : 'evaluations.noRatings';
 
   return (
     <View style={styles.item}>
@@ -72,7 +74,12 @@ export const EvaluationCard = memo(function EvaluationCard({
           votingState && getText(`sharing.badges.${votingState}`),
           leaderLabel,
         )}
-        onPress={() => navigation.navigate('EvaluationDetail', { evaluationId })}
+        onPress={() =>
+          navigation.navigate('EvaluationDetail', {
+            evaluationId,
+            segment: isGroupOnly ? 'group' : 'participants',
+          })
+        }
         onDelete={() => onRequestDelete(evaluationId)}
       >
         <CardGroup>
@@ -97,7 +104,7 @@ export const EvaluationCard = memo(function EvaluationCard({
             />
           ) : (
             <AppText variant="caption" color="textSecondary" style={styles.hint}>
-              {getText(participants.length === 0 ? 'evaluations.noParticipants' : 'evaluations.noRatings')}
+              {getText(isGroupOnly ? 'evaluations.groupOnly' : ratingHintKey)}
             </AppText>
           )}
         </CardGroup>

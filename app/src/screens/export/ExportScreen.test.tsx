@@ -3,7 +3,8 @@ import { buildRecords, LONGEST_TEXT } from '@rankshape/dev/scenarios/sampleData'
 import { setWindow } from '@rankshape/dev/testing/deviceEvents';
 import { buildEvaluation, buildParticipants, buildRubric } from '@rankshape/dev/testing/factories';
 import { advanceTime, renderApp } from '@rankshape/dev/testing/renderApp';
-import { buildVoteCache } from '@rankshape/dev/testing/sharingFactories';
+import { buildActiveShare, buildVote, buildVoteCache } from '@rankshape/dev/testing/sharingFactories';
+import { createSharedServices } from '@rankshape/dev/testing/sharingServices';
 import { fireEventAsync, screen } from '@testing-library/react-native';
 import { Text } from 'react-native';
 import { CaptureLayer } from './CaptureLayer';
@@ -72,6 +73,18 @@ describe('preview', () => {
     await pressControl('Group', { role: 'radio' });
 
     expect(getPreview()).toHaveAccessibleName(/GROUP, 2 VOTES\. Rank 1, Alpha, 80\.0, tier A, Taste 8\.0/);
+  });
+
+  test('includes the votes that arrived since the last sync', async () => {
+    const services = createSharedServices();
+    services.voting.addVote(buildActiveShare().shareId, buildVote('Latecomer', [[5]]));
+
+    await renderApp({
+      services,
+      routes: [{ name: 'Export', params: { evaluationId: 'e1', source: 'group' } }],
+    });
+
+    expect(getPreview()).toHaveAccessibleName(/GROUP, 3 VOTES/);
   });
 
   test('offers no group without cached votes', async () => {

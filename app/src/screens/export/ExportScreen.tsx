@@ -1,4 +1,4 @@
-import { useMemo, useState, type ReactElement } from 'react';
+import { useEffect, useMemo, useState, type ReactElement } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { GradientHeader } from '../../components/GradientHeader';
@@ -7,6 +7,8 @@ import { SegmentedControl } from '../../components/SegmentedControl';
 import { buildCards, CARD_KINDS, type CardKind } from '../../export/cards';
 import type { ResultSource } from '../../export/exportResults';
 import type { ScreenProps } from '../../navigation/routes';
+import { refreshShare } from '../../sharing/refreshShare';
+import { useRuntime } from '../../store/hooks';
 import { SCREEN_PADDING } from '../../theme';
 import { getText } from '../../translations/getText';
 import { CaptureLayer } from './CaptureLayer';
@@ -23,6 +25,7 @@ import { useExportResults } from './useExportResults';
 
 export function ExportScreen({ navigation, route }: ScreenProps<'Export'>): ReactElement {
   const { evaluationId, source = 'owner', card: cardKind = 'topFive' } = route.params;
+  const runtime = useRuntime();
   const insets = useSafeAreaInsets();
   const { results, hasGroupResults } = useExportResults(evaluationId, source);
   const { status, captureRequest, saveCards, shareCard } = useCardActions();
@@ -30,6 +33,11 @@ export function ExportScreen({ navigation, route }: ScreenProps<'Export'>): Reac
   const [selectedIndex, setSelectedIndex] = useState(0);
   const cardIndex = Math.min(selectedIndex, cards.length - 1);
   const card = cards[cardIndex];
+
+  // Only once: polling would change the cards while they are being saved.
+  useEffect(() => {
+    void refreshShare(runtime, evaluationId);
+  }, [runtime, evaluationId]);
 
   function selectCards(params: { card?: CardKind; source?: ResultSource }): void {
     setSelectedIndex(0);

@@ -13,7 +13,7 @@ import {
   useColors,
 } from '../../theme';
 import { getText } from '../../translations/getText';
-import { isNameValid, type ParticipantDraft } from './participantDraft';
+import type { ParticipantDraft } from './participantDraft';
 
 /** A longer name does not fit beside the score at the title size. */
 const MAX_TITLE_LENGTH = 12;
@@ -47,7 +47,7 @@ export function NameField({ draft, caption, ref }: NameFieldProps): ReactElement
           selectionHandleColor={colors.gradientSeries}
           value={name}
           onChangeText={(text) => draft.setText({ name: text })}
-          onBlur={() => setIsEditing(!isNameValid(draft.store.getState()))}
+          onBlur={() => setIsEditing(!draft.confirmName())}
           autoFocus
           autoCorrect={false}
           autoCapitalize="words"

@@ -1,4 +1,4 @@
-import { getRating } from '@rankshape/core';
+import { getRating, isFullyRated } from '@rankshape/core';
 import { useRef, useState, type ReactElement } from 'react';
 import type { TextInput } from 'react-native';
 import { useStore } from 'zustand';
@@ -27,6 +27,7 @@ import { useParticipantDraft } from './useParticipantDraft';
 export function ParticipantEditor({
   evaluationId,
   participantId,
+  isIncompleteOnly,
 }: RootStackParamList['ParticipantEditor']): ReactElement {
   const runtime = useRuntime();
   const navigation = useAppNavigation();
@@ -39,7 +40,7 @@ export function ParticipantEditor({
   const leaveGuard = useLeaveGuard(unsavedInput !== null);
   const chartLayout = useEditorChartLayout(categories);
   const deleteWithUndo = useDeleteWithUndo(evaluationId, participantId);
-  const { openParticipant, openNewParticipant } = useParticipantNavigation(evaluationId);
+  const { openParticipant, openNewParticipant } = useParticipantNavigation(evaluationId, isIncompleteOnly);
   const [isSubmitted, setIsSubmitted] = useState(false);
   const nameInputRef = useRef<TextInput>(null);
   const noteInputRef = useRef<TextInput>(null);
@@ -50,7 +51,9 @@ export function ParticipantEditor({
   }
 
   function handleNext(): void {
-    const nextParticipant = participants[participants.findIndex(({ id }) => id === participantId) + 1];
+    const nextParticipant = participants
+      .slice(participants.findIndex(({ id }) => id === participantId) + 1)
+      .find(({ ratings }) => !(isIncompleteOnly && isFullyRated(categories, ratings)));
     if (unsavedInput || !isNameValid(draft.store.getState())) focusInvalidField();
     else if (nextParticipant) openParticipant(nextParticipant.id);
     else openNewParticipant();

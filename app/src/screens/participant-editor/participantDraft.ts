@@ -20,6 +20,8 @@ export interface ParticipantDraft {
   /** Updates a rating without saving. */
   setRating: (categoryId: string, rating: number | null) => void;
   saveChanges: () => void;
+  /** Makes the current name the one that a later invalid name reverts to. Returns false if it is invalid. */
+  confirmName: () => boolean;
 }
 
 export function isNameValid({ name }: Participant): boolean {
@@ -52,7 +54,7 @@ export function createParticipantDraft(
     () => storedParticipant ?? { id: participantId, name: '', note: '', ratings: {} },
   );
   // Stored while `name` or `note` is invalid, so that the ratings survive a crash.
-  const fallbackName = storedParticipant?.name ?? getText('editor.unnamed');
+  let fallbackName = storedParticipant?.name ?? getText('editor.unnamed');
   let lastValidNote = storedParticipant?.note ?? '';
 
   function saveChanges(): void {
@@ -67,6 +69,12 @@ export function createParticipantDraft(
     store,
     isNew,
     saveChanges,
+    confirmName() {
+      const participant = store.getState();
+      if (!isNameValid(participant)) return false;
+      fallbackName = normalizeText(participant.name);
+      return true;
+    },
     setText(text) {
       store.setState(text);
       saveChanges();

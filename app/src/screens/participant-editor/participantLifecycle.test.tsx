@@ -90,6 +90,17 @@ test('keeps the original name stored after the field is erased', async () => {
   expect(await readStoredParticipants(services)).toMatchObject([{ name: 'Alpha' }]);
 });
 
+test('keeps a confirmed rename stored after the field is erased again', async () => {
+  const { user, services } = await renderEditor();
+  await user.press(getButton('Edit name, Alpha'));
+  await user.paste(screen.getByLabelText('Name'), 'Beta');
+  await user.press(getButton('Edit name, Beta'));
+
+  await user.clear(screen.getByLabelText('Name'));
+
+  expect(await readStoredParticipants(services)).toMatchObject([{ name: 'Beta' }]);
+});
+
 test('saves a note as it is typed', async () => {
   const { user, services } = await renderEditor();
 

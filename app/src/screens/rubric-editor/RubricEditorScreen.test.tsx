@@ -6,16 +6,19 @@ import {
 } from '@rankshape/dev/testing/factories';
 import { advanceTime, readStoredRecords, renderApp } from '@rankshape/dev/testing/renderApp';
 import { pressButtons, selectWeight, setFieldText } from '@rankshape/dev/testing/screenActions';
+import { buildVoteCache } from '@rankshape/dev/testing/sharingFactories';
 import { fireEvent, screen } from '@testing-library/react-native';
 import { TextInput } from 'react-native';
+import { DOUBLE_TAP_INTERVAL_MS } from '../../modals/ConfirmDialog';
 
 const CATEGORIES = [...buildRubric().categories, { id: 'c4', name: 'View', weight: 4 }];
 
 /** Opens a rubric that `e1` and `e2` use. Each has two ratings in Taste and none in View. */
-function renderRubricEditor({ categories = CATEGORIES, evaluationId = undefined } = {}) {
+function renderRubricEditor({ categories = CATEGORIES, evaluationId = undefined, voteCaches = [] } = {}) {
   const participants = buildParticipants({ Alpha: [7, 8], Beta: [0] });
   return renderApp({
     records: {
+      voteCaches,
       rubrics: [buildRubric({ categories })],
       evaluations: ['e1', 'e2'].map((id) => buildEvaluation({ id, participants })),
     },
@@ -76,7 +79,7 @@ test('a weight change updates every share of the score', async () => {
 
   expect(screen.getAllByText(/^\d+%$/).map((text) => text.props.children)).toEqual([
     '13%',
-    '37%',
+    '38%',
     '25%',
     '25%',
   ]);
@@ -146,9 +149,26 @@ describe('removing a category', () => {
     await pressButtons('Remove Taste');
     await applyChanges(services);
 
+    await advanceTime(DOUBLE_TAP_INTERVAL_MS);
     await pressButtons('Delete and save');
 
     expect((await readStoredRecords(services)).evaluations.e2.participants[0].ratings).toEqual({ c2: 8 });
+  });
+
+  test('is not confirmed by the second tap of a double tap on Apply', async () => {
+    await renderRubricEditor();
+
+    await pressButtons('Remove Taste', 'Save rubric', 'Apply to 2 evaluations', 'Delete and save');
+
+    expect(screen.getByText('Delete 4 ratings?')).toBeVisible();
+  });
+
+  test('needs a confirmation when only the group may have rated it', async () => {
+    await renderRubricEditor({ voteCaches: [buildVoteCache()] });
+
+    await pressButtons('Remove Service', 'Save rubric', 'Apply to 2 evaluations');
+
+    expect(screen.getByText('Delete the group’s ratings?')).toBeVisible();
   });
 
   test('needs no confirmation when it has no ratings', async () => {

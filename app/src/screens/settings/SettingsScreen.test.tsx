@@ -1,12 +1,13 @@
 import { buildBackup, buildPickedFile } from '@rankshape/dev/testing/backupFactories';
 import { buildEvaluation } from '@rankshape/dev/testing/factories';
-import { readStoredRecords, renderApp, restartApp } from '@rankshape/dev/testing/renderApp';
+import { advanceTime, readStoredRecords, renderApp, restartApp } from '@rankshape/dev/testing/renderApp';
 import { buildActiveShare, buildVote, buildVoteCache } from '@rankshape/dev/testing/sharingFactories';
 import { createSharedServices } from '@rankshape/dev/testing/sharingServices';
 import { createTestServices } from '@rankshape/dev/testing/testServices';
 import { pressButtons } from '@rankshape/dev/testing/screenActions';
 import { screen } from '@testing-library/react-native';
 import { APP_VERSION } from '../../config';
+import { DOUBLE_TAP_INTERVAL_MS } from '../../modals/ConfirmDialog';
 import { toDeletingShare } from '../../sharing/deletionQueue';
 import { readRecord } from '../../storage/records';
 
@@ -217,6 +218,7 @@ describe('Delete all shared copies', () => {
     services.connectivity.setOnline(false);
     await deleteAllCopies('Delete, keep votes', services);
 
+    await advanceTime(DOUBLE_TAP_INTERVAL_MS);
     await pressButtons('Delete anyway');
 
     expect(screen.getByText(/^2 deletions are waiting for a connection/)).toBeVisible();

@@ -6,6 +6,7 @@ import { Icon } from '../../../components/Icon';
 import { IconButton } from '../../../components/IconButton';
 import { Touchable } from '../../../components/Touchable';
 import { DiscardVotesDialog } from '../../../modals/share/DiscardVotesDialog';
+import { ShareStatusBanner } from '../../../modals/share/ShareStatusBanner';
 import { useAppNavigation } from '../../../navigation/useAppNavigation';
 import { describeVoteCount } from '../../../sharing/sharingDescriptions';
 import { useActiveShare } from '../../../sharing/useActiveShare';
@@ -16,7 +17,6 @@ import { useRuntime } from '../../../store/hooks';
 import { MAX_PINNED_FONT_SCALE } from '../../../theme';
 import { getText } from '../../../translations/getText';
 import { RefreshButton } from './RefreshButton';
-import { ShareStatusBanner } from './ShareStatusBanner';
 import { SyncLine } from './SyncLine';
 
 /** The vote count, which opens the voter list, and the sync state. */

@@ -1,4 +1,4 @@
-import { countRatedCategories, searchItems } from '@rankshape/core';
+import { isFullyRated, searchItems } from '@rankshape/core';
 import { useMemo, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '../../../components/Button';
@@ -18,12 +18,12 @@ import { ParticipantRow } from './ParticipantRow';
 export function ParticipantsSegment({ evaluation, rubric }: EvaluationWithRubric): ReactElement {
   const { participants } = evaluation;
   const { categories } = rubric;
-  const { openParticipant } = useParticipantNavigation(evaluation.id);
   const [query, setQuery] = useState('');
   const [isIncompleteOnly, setIsIncompleteOnly] = useState(false);
+  const { openParticipant } = useParticipantNavigation(evaluation.id, isIncompleteOnly);
 
   const incompleteParticipants = useMemo(
-    () => participants.filter(({ ratings }) => countRatedCategories(categories, ratings) < categories.length),
+    () => participants.filter(({ ratings }) => !isFullyRated(categories, ratings)),
     [participants, categories],
   );
   const filteredParticipants = isIncompleteOnly ? incompleteParticipants : participants;

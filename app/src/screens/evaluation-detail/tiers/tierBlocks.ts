@@ -16,12 +16,14 @@ export interface TierBlock {
 export function buildTierBlocks(rankedEntries: TierEntry[]): TierBlock[] {
   return TIERS.flatMap((tier) => {
     const tierEntries = rankedEntries.filter((entry) => entry.tier === tier);
-    const blockCount = Math.max(1, Math.ceil(tierEntries.length / ENTRIES_PER_BLOCK));
+    const blockCount = Math.max(1, Math.floor(tierEntries.length / ENTRIES_PER_BLOCK));
     return Array.from({ length: blockCount }, (_, blockIndex) => {
       const startIndex = blockIndex * ENTRIES_PER_BLOCK;
+      // The last block takes the remainder, so none is too short for the tier's letter.
+      const endIndex = blockIndex < blockCount - 1 ? startIndex + ENTRIES_PER_BLOCK : tierEntries.length;
       return {
         tier,
-        entries: tierEntries.slice(startIndex, startIndex + ENTRIES_PER_BLOCK),
+        entries: tierEntries.slice(startIndex, endIndex),
         blockIndex,
         blockCount,
       };

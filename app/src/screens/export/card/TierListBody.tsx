@@ -33,7 +33,7 @@ function TierSectionRow({ section, chipSize }: { section: TierSection; chipSize:
       <View style={styles.lines}>
         <View style={styles.background} />
         {lines.map((line, lineIndex) => (
-          <View key={lineIndex} style={styles.line}>
+          <View key={lineIndex} style={[styles.line, { height: line.height }]}>
             {line.names.map((name, nameIndex) => (
               <View
                 key={nameIndex}

@@ -1,16 +1,16 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions } from 'react-native';
-import { Banner } from '../../../components/Banner';
-import { useIsNarrowLayout } from '../../../hooks/layoutHooks';
-import { useAsyncAction } from '../../../hooks/useAsyncAction';
-import { useShowSnackbar } from '../../../modals/SnackbarHost';
-import { deleteSharedCopy, updateSharedCopy } from '../../../sharing/shareActions';
-import { isShareOutdated } from '../../../sharing/sharedPayload';
-import { describeFailure } from '../../../sharing/sharingDescriptions';
-import type { ActiveShare } from '../../../storage/shareRecord';
-import { useEvaluation, useRuntime } from '../../../store/hooks';
-import { SCREEN_PADDING } from '../../../theme';
-import { getText } from '../../../translations/getText';
+import { Banner } from '../../components/Banner';
+import { useIsNarrowLayout } from '../../hooks/layoutHooks';
+import { useAsyncAction } from '../../hooks/useAsyncAction';
+import { useShowSnackbar } from '../SnackbarHost';
+import { deleteSharedCopy, updateSharedCopy } from '../../sharing/shareActions';
+import { isShareOutdated } from '../../sharing/sharedPayload';
+import { describeFailure } from '../../sharing/sharingDescriptions';
+import type { ActiveShare } from '../../storage/shareRecord';
+import { useEvaluation, useRuntime } from '../../store/hooks';
+import { SCREEN_PADDING } from '../../theme';
+import { getText } from '../../translations/getText';
 
 /** The window height, divided by the font scale, below which a pinned banner would hide the list. */
 const MIN_PINNED_HEIGHT = 400;
