@@ -4,7 +4,7 @@ const VIEWPORTS = [
   { width: 320, height: 568 },
   { width: 390, height: 844 },
 ];
-const ANIMATION_DURATION_MS = 350;
+const ANIMATION_DURATION_MS = 550;
 
 /** Registers tests that open `scenario`, run `prepare`, and save screenshots/SCHEME-SIZE/NAME.png. */
 export function defineScreenshot(name: string, scenario: string, prepare?: (page: Page) => Promise<unknown>) {

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { SERIES_STYLES } from '../../components/radar/RadarPolygon';
 import { WeightSuffix } from '../../components/WeightSuffix';
-import { FONTS } from '../../theme';
+import { FONTS, MAX_PINNED_FONT_SCALE } from '../../theme';
 import { describeRating, joinLabel } from '../../translations/descriptions';
 import { SIDES, type ComparedPair, type Side } from './useComparedPair';
 
@@ -19,6 +19,7 @@ function SideRating({ side, rating, otherRating }: SideRatingProps): ReactElemen
   const isHigher = rating !== null && otherRating !== null && rating > otherRating;
   return (
     <AppText
+      maxFontSizeMultiplier={MAX_PINNED_FONT_SCALE}
       color={isHigher ? SERIES_STYLES[side].color : 'textSecondary'}
       style={[styles.rating, isHigher && styles.higherRating, side === 'secondary' && styles.rightRating]}
     >
@@ -59,7 +60,7 @@ export function ComparisonRow({
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: 8, paddingHorizontal: 14, paddingVertical: 11 },
   title: { flex: 1, textAlign: 'center' },
-  rating: { minWidth: 40, fontSize: 16, fontVariant: ['tabular-nums'] },
+  rating: { flexShrink: 0, minWidth: 40, fontSize: 16, fontVariant: ['tabular-nums'] },
   higherRating: { fontFamily: FONTS.extraBold },
   rightRating: { textAlign: 'right' },
 });

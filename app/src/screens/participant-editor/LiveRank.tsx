@@ -37,6 +37,7 @@ export function LiveRank({ draft, categories, otherParticipants }: LiveRankProps
       variant="caption"
       color="onGradientSecondary"
       numberOfLines={1}
+      adjustsFontSizeToFit
       maxFontSizeMultiplier={MAX_PINNED_FONT_SCALE}
     >
       {ratedCategoryCount === 0
