@@ -1,5 +1,2 @@
-module.exports = {
-  presets: ['babel-preset-expo'],
-  // Limits a production bundle to the Paper components that it imports.
-  env: { production: { plugins: ['react-native-paper/babel'] } },
-};
+// Jest reads this file. Metro applies the same preset by default.
+module.exports = { presets: ['babel-preset-expo'] };
