@@ -57,7 +57,9 @@ if (errorMessage) {
 }
 
 const firebaseArguments = [
-  ...(positionals.length > 0 ? ['emulators:exec', positionals.join(' ')] : ['emulators:start']),
+  ...(positionals.length > 0
+    ? ['emulators:exec', '--log-verbosity=QUIET', positionals.join(' ')]
+    : ['emulators:start']),
   '--only=firestore,functions,hosting',
   `--project=${PROJECT_ID}`,
   `--config=${values.lan ? writeLanConfig() : 'firebase.json'}`,
