@@ -1,9 +1,10 @@
-import { useContext, useEffect, useEffectEvent, type ReactElement, type ReactNode } from 'react';
-import { BackHandler, Keyboard, Pressable, StyleSheet, View } from 'react-native';
+import { useContext, useEffect, type ReactElement, type ReactNode } from 'react';
+import { Keyboard, Pressable, StyleSheet, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { Portal } from 'react-native-paper';
 import Animated, { FadeIn } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useAndroidBackButton } from '../hooks/useAndroidBackButton';
 import { createThemedStyles, RADII } from '../theme';
 import { SetModalCountContext } from './ModalHost';
 
@@ -24,19 +25,12 @@ export function ModalLayer({ variant, onDismiss, children }: ModalLayerProps): R
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const setModalCount = useContext(SetModalCountContext);
-  const handleBackPress = useEffectEvent(() => {
-    onDismiss();
-    return true;
-  });
+  useAndroidBackButton(onDismiss);
 
   useEffect(() => {
     setModalCount((count) => count + 1);
-    const subscription = BackHandler.addEventListener('hardwareBackPress', () => handleBackPress());
     Keyboard.dismiss();
-    return () => {
-      subscription.remove();
-      setModalCount((count) => count - 1);
-    };
+    return () => setModalCount((count) => count - 1);
   }, [setModalCount]);
 
   const isDialog = variant === 'dialog';

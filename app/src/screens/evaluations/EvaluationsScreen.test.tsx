@@ -1,7 +1,8 @@
 import { buildEvaluation, buildParticipants, buildRubric } from '@rankshape/dev/testing/factories';
 import { readStoredRecords, renderApp } from '@rankshape/dev/testing/renderApp';
 import { getSegment } from '@rankshape/dev/testing/screenActions';
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { DeviceEventEmitter, Platform } from 'react-native';
 
 const records = {
   rubrics: [buildRubric()],
@@ -78,3 +79,14 @@ test('offers to show all evaluations when a search has no match', async () => {
 
   expect(screen.getByText('Lunch spots')).toBeVisible();
 });
+
+if (Platform.OS === 'android') {
+  test('the back button closes a dialog', async () => {
+    await renderApp({ records });
+    requestDeletion();
+
+    await act(async () => DeviceEventEmitter.emit('hardwareBackPress'));
+
+    expect(screen.queryByText('Delete this evaluation?')).toBeNull();
+  });
+}

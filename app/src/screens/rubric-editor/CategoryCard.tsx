@@ -6,7 +6,7 @@ import {
   updateCategory,
   type Category,
 } from '@rankshape/core';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Card } from '../../components/Card';
 import { IconButton } from '../../components/IconButton';
@@ -27,6 +27,14 @@ export function CategoryCard({ form, category, index }: CategoryCardProps): Reac
   const categoryCount = form.draft.categories.length;
   const placeholder = getText('rubricEditor.category', { position: index + 1 });
   const categoryName = normalizeText(category.name) || placeholder;
+  // Sortable passes new props one commit late, so a field bound to `category.name` would revert each keystroke.
+  const [name, setName] = useState(category.name);
+
+  function changeName(newName: string): void {
+    setName(newName);
+    form.setCategoryName(category.id, newName);
+  }
+
   return (
     <Card style={styles.card}>
       <View style={styles.nameRow}>
@@ -42,9 +50,8 @@ export function CategoryCard({ form, category, index }: CategoryCardProps): Reac
           {...form.getFocusProps(category.id)}
           label={getText('rubricEditor.categoryName', { position: index + 1 })}
           placeholder={placeholder}
-          // Sortable passes new props one commit late, so a controlled value would revert each keystroke first.
-          defaultValue={category.name}
-          onChangeText={(name) => form.setCategoryName(category.id, name)}
+          value={name}
+          onChangeText={changeName}
           errorMessage={form.errors.get(category.id)}
           containerStyle={styles.nameField}
         />
