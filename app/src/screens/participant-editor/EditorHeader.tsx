@@ -1,5 +1,5 @@
 import type { Category, Participant, RadarLayout, Ratings } from '@rankshape/core';
-import { useMemo, type ReactElement, type Ref } from 'react';
+import type { ReactElement, Ref } from 'react';
 import { StyleSheet, View, type TextInput } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 import { GradientHeader } from '../../components/GradientHeader';
@@ -16,8 +16,7 @@ import type { ParticipantDraft } from './participantDraft';
 interface EditorHeaderProps {
   draft: ParticipantDraft;
   categories: Category[];
-  /** The stored participants, which include the draft once it is saved. */
-  participants: Participant[];
+  otherParticipants: Participant[];
   savedRatings: Ratings;
   /** Null collapses the chart to a small one beside the score. */
   chartLayout: RadarLayout | null;
@@ -28,18 +27,12 @@ interface EditorHeaderProps {
 export function EditorHeader({
   draft,
   categories,
-  participants,
+  otherParticipants,
   savedRatings,
   chartLayout,
   isSubmitted,
   nameInputRef,
 }: EditorHeaderProps): ReactElement {
-  const participantId = draft.store.getState().id;
-  const otherParticipants = useMemo(
-    () => participants.filter(({ id }) => id !== participantId),
-    [participants, participantId],
-  );
-
   // Above the keyboard on a short screen, the score would cover the note field.
   const isKeyboardVisible = useKeyboardState((state) => state.isVisible);
   const hasRoomForScore = !(useIsCompactLayout() && isKeyboardVisible);

@@ -20,7 +20,7 @@ interface LiveRankProps {
   otherParticipants: Participant[];
 }
 
-/** The others are ranked once per save, so a slider step costs one binary search. */
+/** The others are ranked only when they change, so a slider step costs one binary search. */
 export function LiveRank({ draft, categories, otherParticipants }: LiveRankProps): ReactElement {
   const rankedOthers = useMemo(
     () => rankParticipants(categories, otherParticipants),

@@ -13,7 +13,7 @@ import type { RootStackParamList } from '../../navigation/routes';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
 import { useLeaveGuard } from '../../navigation/useLeaveGuard';
 import { useParticipantNavigation } from '../../navigation/useParticipantNavigation';
-import { useEvaluation, useRuntime } from '../../store/hooks';
+import { useAppStore, useEvaluation, useRuntime } from '../../store/hooks';
 import { deleteParticipant } from '../../store/participantActions';
 import { getText } from '../../translations/getText';
 import { EditorHeader } from './EditorHeader';
@@ -35,6 +35,10 @@ export function ParticipantEditor({
   const { participants } = evaluation;
   const { categories } = rubric;
   const savedRatings = participants.find(({ id }) => id === participantId)?.ratings ?? {};
+  // The shallow comparison keeps this array's identity when the draft is saved, so it is not ranked again.
+  const otherParticipants = useAppStore(
+    (state) => state.evaluations[evaluationId]?.participants.filter(({ id }) => id !== participantId) ?? [],
+  );
   const draft = useParticipantDraft(evaluationId, participantId, categories);
   const unsavedInput = useStore(draft.store, (participant) => findUnsavedInput(participant, draft.isNew));
   const leaveGuard = useLeaveGuard(unsavedInput !== null);
@@ -81,7 +85,7 @@ export function ParticipantEditor({
         <EditorHeader
           draft={draft}
           categories={categories}
-          participants={participants}
+          otherParticipants={otherParticipants}
           savedRatings={savedRatings}
           chartLayout={chartLayout}
           isSubmitted={isSubmitted}
