@@ -1,5 +1,7 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+import type { CardKind } from '../export/cards';
+import type { ResultSource } from '../export/exportResults';
 
 export type DetailSegment = 'participants' | 'leaderboard' | 'tiers' | 'group';
 
@@ -33,7 +35,7 @@ export type RootStackParamList = {
     | { mode: 'edit'; rubricId: string; evaluationId?: string }
     | { mode: 'create'; template?: RubricReference; isForNewEvaluation?: boolean };
   Voters: { evaluationId: string };
-  Export: { evaluationId: string; source?: 'owner' | 'group'; card?: 'topFive' | 'tierList' };
+  Export: { evaluationId: string; source?: ResultSource; card?: CardKind };
   Privacy: undefined;
 };
 

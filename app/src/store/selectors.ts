@@ -1,4 +1,4 @@
-import type { Evaluation, Rubric } from '@rankshape/core';
+import { findStarter, type Evaluation, type Rubric, type Starter } from '@rankshape/core';
 import type { StoreState } from './runtime';
 
 export interface EvaluationWithRubric {
@@ -20,6 +20,14 @@ export function getEvaluationWithRubric(state: StoreState, evaluationId: string)
   if (!result)
     throw new RangeError(`evaluationId must identify a loaded evaluation, received ${evaluationId}`);
   return result;
+}
+
+export function findRubricOrStarter(
+  state: StoreState,
+  rubricId?: string,
+  starterKey?: string,
+): Rubric | Starter | undefined {
+  return rubricId ? state.rubrics[rubricId] : findStarter(starterKey ?? null);
 }
 
 export function getEvaluationsUsingRubric(state: StoreState, rubricId: string): Evaluation[] {

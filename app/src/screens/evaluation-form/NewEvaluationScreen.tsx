@@ -1,4 +1,3 @@
-import { findStarter } from '@rankshape/core';
 import { useRef, useState, type ComponentRef, type ReactElement } from 'react';
 import { Keyboard } from 'react-native';
 import { Button } from '../../components/Button';
@@ -13,6 +12,7 @@ import { useLeaveGuard } from '../../navigation/useLeaveGuard';
 import { createEvaluation, type EvaluationText } from '../../store/evaluationActions';
 import { useAppStore, useRuntime } from '../../store/hooks';
 import { markStarterSeen } from '../../store/seenStarters';
+import { findRubricOrStarter } from '../../store/selectors';
 import { getText } from '../../translations/getText';
 import { EvaluationFields, isEvaluationTextValid } from './EvaluationFields';
 import { OwnRubricOptions } from './OwnRubricOptions';
@@ -21,9 +21,7 @@ import { StarterOptions } from './StarterOptions';
 export function NewEvaluationScreen({ navigation, route }: ScreenProps<'NewEvaluation'>): ReactElement {
   const { rubricId, starterKey } = route.params;
   const runtime = useRuntime();
-  const selectedRubric = useAppStore((state) =>
-    rubricId ? state.rubrics[rubricId] : findStarter(starterKey ?? null),
-  );
+  const selectedRubric = useAppStore((state) => findRubricOrStarter(state, rubricId, starterKey));
   const [text, setText] = useState<EvaluationText>({ title: '', note: '' });
   const [isSubmitted, setIsSubmitted] = useState(false);
   const leaveGuard = useLeaveGuard(text.title.trim() !== '' || text.note.trim() !== '');

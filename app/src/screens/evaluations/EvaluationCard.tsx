@@ -61,7 +61,7 @@ export const EvaluationCard = memo(function EvaluationCard({
     joinDetails(getText('evaluations.leader'), describeScoreDetails(leader, rubric.categories.length));
   const leaderLabel =
     leader && joinLabel(leaderCaption, leader.participant.name, describeScore(leader.score));
-  const isGroupOnly = !leader && Boolean(badge);
+  const isGroupOnly = !leader && share !== undefined;
   const ratingHintKey = participants.length === 0 ? 'evaluations.noParticipants' : 'evaluations.noRatings';
 
   return (

@@ -1,10 +1,10 @@
-import { findStarter } from '@rankshape/core';
 import { useState, type ReactElement } from 'react';
 import { useShowSnackbar } from '../../modals/SnackbarHost';
 import type { RubricReference } from '../../navigation/routes';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
 import { useAppStore, useRuntime } from '../../store/hooks';
 import { createRubric } from '../../store/rubricActions';
+import { findRubricOrStarter } from '../../store/selectors';
 import { getText } from '../../translations/getText';
 import { createInitialDraft } from './initialDraft';
 import { RubricForm } from './RubricForm';
@@ -20,9 +20,7 @@ export function NewRubricForm({ template = {}, isForNewEvaluation }: NewRubricFo
   const navigation = useAppNavigation();
   const runtime = useRuntime();
   const showSnackbar = useShowSnackbar();
-  const source = useAppStore((state) =>
-    template.rubricId ? state.rubrics[template.rubricId] : findStarter(template.starterKey ?? null),
-  );
+  const source = useAppStore((state) => findRubricOrStarter(state, template.rubricId, template.starterKey));
   const [initialDraft] = useState(() => createInitialDraft(runtime, source));
   const form = useRubricForm(initialDraft);
 
