@@ -28,6 +28,18 @@ defineScreenshot(
   'group-offline',
   pressButtons('Share', /^Delete shared copy/, 'Delete, keep votes'),
 );
+defineScreenshot(
+  'share-delete-unreachable',
+  'group-unreachable',
+  pressButtons('Share', /^Delete shared copy/, 'Delete, keep votes'),
+);
+defineScreenshot('share-open-outdated', 'group-outdated', pressButtons('Share'));
+defineScreenshot('share-card-unrated', 'group-unrated', pressButtons('Back'));
+defineScreenshot(
+  'share-category-removal',
+  'group-unrated',
+  pressButtons('Edit evaluation', /^Edit rubric/, 'Remove Location', 'Save rubric', 'Apply to 1 evaluation'),
+);
 defineScreenshot('share-discard-votes', 'group-kept', pressButtons('Share', 'Create link'));
 defineScreenshot(
   'share-delete-evaluation',
